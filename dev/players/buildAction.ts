@@ -1,0 +1,62 @@
+import { formatLocalDate } from '../../src/game/calendar';
+import { calculatePoints } from '../../src/game/points';
+import type { Action, ActionType, Destination } from '../../src/types/action';
+
+const DESTINATION_BY_TYPE: Record<ActionType, Destination> = {
+  archive: 'archive',
+  delete: 'trash',
+  keep: 'inbox',
+  unsubscribe: 'archive',
+};
+
+/** A pending archive of one message, with `fields` and the values that follow from them. */
+export const buildAction = (fields: Partial<Action> = {}): Action => {
+  const {
+    sequence = 0,
+    type = 'archive',
+    messageCount = 1,
+    createdAt = new Date(2027, 0, 9, 12).toISOString(),
+  } = fields;
+  return {
+    id: `action-${sequence}`,
+    sequence,
+    accountId: 'account-1',
+    sessionId: 'session-1',
+    type,
+    scope: messageCount > 1 ? 'bulk' : 'solo',
+    destination: DESTINATION_BY_TYPE[type],
+    senderAddress: 'deals@megamart.example',
+    senderName: 'MegaMart Deals',
+    createdAt,
+    localDate: formatLocalDate(Date.parse(createdAt)),
+    state: 'pending',
+    points: calculatePoints(type, messageCount),
+    messageCount,
+    remainingCount: messageCount,
+    movedCount: 0,
+    movedBytes: 0,
+    unconfirmedCount: 0,
+    unrestoredCount: 0,
+    isArchivedEarly: false,
+    isUndoRequested: false,
+    failure: null,
+    failureCount: 0,
+    unsubscribeResult: null,
+    filterResult: null,
+    filterCriteria: null,
+    filterId: null,
+    ...fields,
+  };
+};
+
+/** `action` after Gmail has moved all of its messages, with `fields` applied. */
+export const completeAction = (
+  action: Action,
+  fields: Partial<Action> = {},
+): Action => ({
+  ...action,
+  state: 'done',
+  remainingCount: 0,
+  movedCount: action.type === 'keep' ? 0 : action.messageCount,
+  ...fields,
+});

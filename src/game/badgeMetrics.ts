@@ -1,0 +1,49 @@
+import type { AccountTotals } from './accountTotals';
+import { BYTES_PER_MEGABYTE, type ActionTotals } from './actionTotals';
+import type { GameState } from './gameState';
+import { getLevel } from './levels';
+
+export type BadgeMetric =
+  | Exclude<keyof ActionTotals, 'points' | 'donePoints' | 'trashBytes'>
+  | keyof GameState['maxima']
+  | 'level'
+  | 'trashMegabytes'
+  | 'longestStreak'
+  | 'activeDayCount'
+  | 'shieldCount'
+  | 'consumedShieldCount'
+  | 'connectedAccountCount'
+  | 'cleanedAccountCount'
+  | 'hundredCleanedAccountCount'
+  | 'thousandCleanedAccountCount'
+  | 'inboxZeroCount'
+  | 'inboxZeroStreak'
+  | 'inboxZeroAccountCount';
+
+export const calculateBadgeMetrics = (
+  game: GameState,
+): Record<BadgeMetric, number> => {
+  const countAccounts = (predicate: (account: AccountTotals) => boolean) =>
+    Object.values(game.totalsByAccountId).filter(predicate).length;
+  const countCleanedAccounts = (minCleanedCount: number) =>
+    countAccounts(account => account.cleanedCount >= minCleanedCount);
+
+  return {
+    ...game.totals,
+    ...game.streakTotals,
+    ...game.maxima,
+    level: getLevel(game.totals.donePoints).number,
+    trashMegabytes: Math.floor(game.totals.trashBytes / BYTES_PER_MEGABYTE),
+    longestStreak: game.streak.longestStreak,
+    shieldCount: game.streak.shields,
+    connectedAccountCount: game.connectedAccountCount,
+    cleanedAccountCount: countCleanedAccounts(1),
+    hundredCleanedAccountCount: countCleanedAccounts(100),
+    thousandCleanedAccountCount: countCleanedAccounts(1000),
+    inboxZeroCount: game.inboxZeroLog.count,
+    inboxZeroStreak: game.inboxZeroLog.longestStreak,
+    inboxZeroAccountCount: countAccounts(
+      account => account.hasReachedInboxZero,
+    ),
+  };
+};
