@@ -1,0 +1,49 @@
+import { Portal } from '@gorhom/portal';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useBackHandler } from '../../hooks/useBackHandler';
+import { colors } from '../../theme/tokens';
+import { useModalRegistration } from './ModalHost';
+
+const FADE_DURATION_MS = 150;
+
+interface ModalLayerProps {
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A full-window scrim. A tap on it, Android's back button or the screen reader's escape gesture calls `onClose`. */
+export const ModalLayer = ({
+  onClose,
+  children,
+}: ModalLayerProps): ReactElement => {
+  const { t } = useTranslation();
+  const { isTopmost } = useModalRegistration();
+  useBackHandler(isTopmost, onClose);
+  return (
+    <Portal>
+      <Animated.View
+        aria-modal={isTopmost}
+        aria-hidden={!isTopmost}
+        onAccessibilityEscape={onClose}
+        entering={FadeIn.duration(FADE_DURATION_MS)}
+        exiting={FadeOut.duration(FADE_DURATION_MS)}
+        style={StyleSheet.absoluteFill}
+      >
+        <Pressable
+          accessibilityRole="button"
+          accessibilityLabel={t('common.close')}
+          onPress={() => onClose()}
+          style={[StyleSheet.absoluteFill, styles.scrim]}
+        />
+        {children}
+      </Animated.View>
+    </Portal>
+  );
+};
+
+const styles = StyleSheet.create({
+  scrim: { backgroundColor: colors.scrim },
+});

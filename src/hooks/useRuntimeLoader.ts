@@ -1,0 +1,34 @@
+import { useEffect, useState } from 'react';
+import type { Runtime } from '../runtime/Runtime';
+import { useTimeout } from './useTimeout';
+
+const SLOW_LOAD_THRESHOLD_MS = 5000;
+
+export type LoadStatus = 'loading' | 'slow' | 'failed';
+
+interface RuntimeLoader {
+  runtime: Runtime | null;
+  /** Meaningful while `runtime` is null. */
+  status: LoadStatus;
+  retryLoad: () => void;
+}
+
+export const useRuntimeLoader = (
+  loadRuntime: () => Promise<Runtime>,
+): RuntimeLoader => {
+  const [runtime, setRuntime] = useState<Runtime | null>(null);
+  const [status, setStatus] = useState<LoadStatus>('loading');
+  const isLoading = runtime === null && status === 'loading';
+
+  useEffect(() => {
+    if (isLoading) {
+      loadRuntime().then(setRuntime, () => setStatus('failed'));
+    }
+  }, [isLoading, loadRuntime]);
+  useTimeout(
+    () => setStatus('slow'),
+    isLoading ? SLOW_LOAD_THRESHOLD_MS : null,
+  );
+
+  return { runtime, status, retryLoad: () => setStatus('loading') };
+};
