@@ -10,8 +10,9 @@ import {
 } from './counters';
 import { adjustDailyTotals } from './dailyTotals';
 import type { GameState } from './gameState';
+import { getLevel } from './levels';
 import { adjustSessionTotals, advanceSession } from './sessions';
-import { advanceStreak, isShieldConsumed } from './streak';
+import { advanceStreak, listShieldEvents } from './streak';
 
 const applyContribution = (
   game: GameState,
@@ -41,20 +42,27 @@ const applyContribution = (
 
 const recordActiveDate = (game: GameState, date: string): GameState => {
   const streak = advanceStreak(game.streak, date);
-  const consumedShieldCount = Number(isShieldConsumed(game.streak, date));
+  if (streak.lastActiveDate === game.streak.lastActiveDate) {
+    return game;
+  }
+  const shieldEvents = listShieldEvents(game.streak, date);
   const increments = {
-    activeDayCount: Number(
-      streak.lastActiveDate !== game.streak.lastActiveDate,
-    ),
-    consumedShieldCount,
-    earnedShieldCount:
-      streak.shields - game.streak.shields + consumedShieldCount,
+    activeDayCount: 1,
+    consumedShieldCount: Number(shieldEvents.includes('consumed')),
   };
   return {
     ...game,
     streak,
     streakTotals: adjustCounters(game.streakTotals, increments, 1),
+    notices: { ...game.notices, shieldEvents },
   };
+};
+
+const recordLevelUp = (previousGame: GameState, game: GameState): GameState => {
+  const levelNumber = getLevel(game.totals.points).number;
+  return levelNumber > getLevel(previousGame.totals.points).number
+    ? { ...game, notices: { ...game.notices, levelNumber } }
+    : game;
 };
 
 const recordDoneAction = (game: GameState, action: Action): GameState => {
@@ -87,7 +95,7 @@ export const applySubmittedAction = (
     ...recordActiveDate(game, action.localDate),
     sessionLog: advanceSession(game.sessionLog, action),
   };
-  return applyContribution(advancedGame, action, 1);
+  return recordLevelUp(game, applyContribution(advancedGame, action, 1));
 };
 
 /** Subtracts the contribution of `action`. The streak and the session stay advanced. */
@@ -102,7 +110,10 @@ export const applyUpdatedAction = (
   previous: Action,
   current: Action,
 ): GameState =>
-  applyContribution(applyContribution(game, current, 1), previous, -1);
+  recordLevelUp(
+    game,
+    applyContribution(applyContribution(game, current, 1), previous, -1),
+  );
 
 /** Applies the update, then evaluates the badges. */
 export const applySettledAction = (

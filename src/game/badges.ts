@@ -26,16 +26,26 @@ export const listBadgeStatuses = (game: GameState): BadgeStatus[] => {
   });
 };
 
+const isAwardable = ({ badge, earnedAt, metricValue }: BadgeStatus): boolean =>
+  earnedAt === null && metricValue >= badge.criterion.threshold;
+
 /** Appends each locked badge whose criterion is met. It never removes one. */
 export const awardBadges = (game: GameState, earnedAt: string): GameState => {
-  const newBadges = listBadgeStatuses(game)
-    .filter(
-      status =>
-        status.earnedAt === null &&
-        status.metricValue >= status.badge.criterion.threshold,
-    )
-    .map(({ badge }) => ({ badgeId: badge.id, earnedAt }));
-  return newBadges.length === 0
-    ? game
-    : { ...game, earnedBadges: [...game.earnedBadges, ...newBadges] };
+  const badgeIds = listBadgeStatuses(game)
+    .filter(isAwardable)
+    .map(({ badge }) => badge.id);
+  if (badgeIds.length === 0) {
+    return game;
+  }
+  return {
+    ...game,
+    earnedBadges: [
+      ...game.earnedBadges,
+      ...badgeIds.map(badgeId => ({ badgeId, earnedAt })),
+    ],
+    notices: {
+      ...game.notices,
+      badgeIds: [...game.notices.badgeIds, ...badgeIds],
+    },
+  };
 };

@@ -3,7 +3,7 @@ import { EMPTY_ACTION_TOTALS, type ActionTotals } from './actionTotals';
 import type { DailyTotals } from './dailyTotals';
 import type { InboxZeroLog } from './inboxZero';
 import type { SessionLog } from './sessions';
-import type { Streak } from './streak';
+import type { ShieldEvent, Streak } from './streak';
 
 interface EarnedBadge {
   badgeId: string;
@@ -19,7 +19,6 @@ export interface GameState {
   streak: Streak;
   streakTotals: {
     activeDayCount: number;
-    earnedShieldCount: number;
     consumedShieldCount: number;
   };
   sessionLog: SessionLog;
@@ -34,6 +33,12 @@ export interface GameState {
   };
   /** In the order earned. */
   earnedBadges: EarnedBadge[];
+  /** Results that the player has yet to see, including those of background runs. */
+  notices: {
+    levelNumber: number | null;
+    shieldEvents: ShieldEvent[];
+    badgeIds: string[];
+  };
 }
 
 export const INITIAL_GAME_STATE: GameState = {
@@ -49,7 +54,6 @@ export const INITIAL_GAME_STATE: GameState = {
   },
   streakTotals: {
     activeDayCount: 0,
-    earnedShieldCount: 0,
     consumedShieldCount: 0,
   },
   sessionLog: { recentSessions: [], completedCount: 0 },
@@ -67,6 +71,7 @@ export const INITIAL_GAME_STATE: GameState = {
     dailyAccountCount: 0,
   },
   earnedBadges: [],
+  notices: { levelNumber: null, shieldEvents: [], badgeIds: [] },
 };
 
 /** Accounts stay connected through a reset, so their badges can be earned again. */

@@ -3,6 +3,8 @@ import { countElapsedDays } from './calendar';
 export const MAX_SHIELDS = 3;
 const DAYS_PER_SHIELD = 7;
 
+export type ShieldEvent = 'consumed' | 'earned';
+
 export interface Streak {
   currentStreak: number;
   longestStreak: number;
@@ -12,10 +14,7 @@ export interface Streak {
 }
 
 /** Whether an action on `currentDate` spends a shield on exactly one missed day. */
-export const isShieldConsumed = (
-  streak: Streak,
-  currentDate: string,
-): boolean =>
+const isShieldConsumed = (streak: Streak, currentDate: string): boolean =>
   streak.shields > 0 &&
   countElapsedDays(streak.lastActiveDate, currentDate) === 2;
 
@@ -43,4 +42,18 @@ export const advanceStreak = (streak: Streak, currentDate: string): Streak => {
     ),
     lastActiveDate: currentDate,
   };
+};
+
+/** What an action on `currentDate` does to the shields. Both events can coincide. */
+export const listShieldEvents = (
+  streak: Streak,
+  currentDate: string,
+): ShieldEvent[] => {
+  const events: ShieldEvent[] = isShieldConsumed(streak, currentDate)
+    ? ['consumed']
+    : [];
+  const remainingCount = streak.shields - events.length;
+  return advanceStreak(streak, currentDate).shields > remainingCount
+    ? [...events, 'earned']
+    : events;
 };

@@ -1,9 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { BADGE_CATALOG } from '../../game/badgeCatalog';
 import { listBadgeStatuses } from '../../game/badges';
 import type { GameState } from '../../game/gameState';
 import { getLevel, type Level } from '../../game/levels';
 import { getSessionExpiryMs, type Session } from '../../game/sessions';
-import type { Streak } from '../../game/streak';
+import type { ShieldEvent, Streak } from '../../game/streak';
 import type { RootState } from '../rootReducer';
 
 export const selectGame = (state: RootState): GameState => state.game;
@@ -41,3 +42,15 @@ export const selectOpenSessionId = (
   const session = selectOpenSession(state);
   return session && nowMs < getSessionExpiryMs(session) ? session.id : null;
 };
+
+/** Turns false on dismissal, and when an undo or a failure lowers the level. */
+export const selectIsLevelUpVisible = (state: RootState): boolean =>
+  state.game.notices.levelNumber === selectLevel(state).number;
+
+export const selectShieldNotice = (state: RootState): ShieldEvent | null =>
+  state.game.notices.shieldEvents[0] ?? null;
+
+export const selectNewBadges = createSelector(
+  [(state: RootState) => state.game.notices.badgeIds],
+  badgeIds => BADGE_CATALOG.filter(({ id }) => badgeIds.includes(id)),
+);

@@ -30,6 +30,15 @@ export const gameSlice = createSlice({
     sessionEnded: (game, { payload }: PayloadAction<{ endedAt: string }>) => {
       game.sessionLog = endSession(game.sessionLog, payload.endedAt);
     },
+    levelUpDismissed: game => {
+      game.notices.levelNumber = null;
+    },
+    shieldNoticeDismissed: game => {
+      game.notices.shieldEvents.shift();
+    },
+    badgeNoticeDismissed: game => {
+      game.notices.badgeIds = [];
+    },
   },
   extraReducers: builder =>
     builder
@@ -62,4 +71,9 @@ export const gameSlice = createSlice({
       .addCase(gameDataReset, game => resetGame(game)),
 });
 
-export const { sessionEnded } = gameSlice.actions;
+export const {
+  sessionEnded,
+  levelUpDismissed,
+  shieldNoticeDismissed,
+  badgeNoticeDismissed,
+} = gameSlice.actions;
