@@ -1,0 +1,1 @@
+"""Sweepcade server: Google sign-in and anonymous telemetry."""

@@ -1,0 +1,1 @@
+"""Google sign-in: the code exchange, token refresh and revocation."""
