@@ -1,0 +1,25 @@
+import type { AxiosAdapter } from 'axios';
+import { isPublicHttpsUrl } from '../mail/url';
+import { AppError } from '../types/failure';
+import { createHttpClient } from './httpClient';
+import type { UnsubscribeApi } from './UnsubscribeApi';
+
+export const createUnsubscribeClient = (
+  adapter?: AxiosAdapter,
+): UnsubscribeApi => {
+  const client = createHttpClient({ adapter });
+  return {
+    postOneClick: async url => {
+      if (!isPublicHttpsUrl(url)) {
+        throw new AppError(
+          'invalid_request',
+          'url must use https and a public host name',
+        );
+      }
+      await client.post(url, 'List-Unsubscribe=One-Click', {
+        headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
+        responseType: 'text',
+      });
+    },
+  };
+};
