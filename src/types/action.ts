@@ -61,6 +61,8 @@ export interface Action {
   unconfirmedCount: number;
   /** Messages that an undo found purged, or (for an archive) in Trash or Spam. */
   unrestoredCount: number;
+  /** A message that an archive keeps, outside `messageCount`. */
+  keptMessageId?: string;
   isArchivedEarly: boolean;
   /** With state `failed`, it was the undo that failed. */
   isUndoRequested: boolean;

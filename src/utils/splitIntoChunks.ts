@@ -1,0 +1,7 @@
+export const splitIntoChunks = <Item>(
+  items: Item[],
+  chunkSize: number,
+): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
