@@ -1,0 +1,72 @@
+import type { ListRequest, MailApi } from '../../api/MailApi';
+import { listAllMessages } from '../../api/quota/listAllMessages';
+import { buildSenderQuery } from '../../mail/senderQuery';
+import type { Action } from '../../types/action';
+import { getFailureKind } from '../../types/failure';
+import type { ActionContext } from './ActionContext';
+
+/** Resolves to null if Gmail no longer has the message. */
+export const catchNotFound = <Result>(
+  request: Promise<Result>,
+): Promise<Result | null> =>
+  request.catch((error: unknown) => {
+    if (getFailureKind(error) === 'not_found') {
+      return null;
+    }
+    throw error;
+  });
+
+export const isInTrashOrSpam = (labelIds: string[]): boolean =>
+  labelIds.includes('TRASH') || labelIds.includes('SPAM');
+
+/** Null if the action's messages must be looked up one by one. */
+export const getSenderQuery = ({
+  scope,
+  senderAddress,
+}: Action): string | null =>
+  scope === 'bulk' && senderAddress !== null
+    ? buildSenderQuery(senderAddress)
+    : null;
+
+export const listIds = async (
+  mailApi: MailApi,
+  request: ListRequest,
+): Promise<Set<string>> =>
+  new Set((await listAllMessages(mailApi, request)).map(({ id }) => id));
+
+const LOCATIONS = {
+  inbox: {
+    request: { labelIds: ['INBOX'] },
+    matchesLabels: (labelIds: string[]) => labelIds.includes('INBOX'),
+  },
+  allMail: {
+    request: {},
+    matchesLabels: (labelIds: string[]) => !isInTrashOrSpam(labelIds),
+  },
+  anywhere: {
+    request: { includeSpamTrash: true },
+    matchesLabels: () => true,
+  },
+};
+
+/** Returns those of the action's `ids` that are in `location` now. */
+export const findIdsInLocation = async (
+  { action, mailApi }: ActionContext,
+  ids: string[],
+  location: keyof typeof LOCATIONS,
+): Promise<Set<string>> => {
+  const { request, matchesLabels } = LOCATIONS[location];
+  const query = getSenderQuery(action);
+  if (query !== null && ids.length > 0) {
+    const listedIds = await listIds(mailApi, { ...request, query });
+    return new Set(ids.filter(id => listedIds.has(id)));
+  }
+  const foundIds = new Set<string>();
+  for (const id of ids) {
+    const summary = await catchNotFound(mailApi.getMessageSummary(id));
+    if (summary && matchesLabels(summary.labelIds)) {
+      foundIds.add(id);
+    }
+  }
+  return foundIds;
+};

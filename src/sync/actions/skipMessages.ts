@@ -1,0 +1,31 @@
+import type { ActionContext } from './ActionContext';
+import { unarchiveMessages } from './labelChanges';
+
+export interface Rejections {
+  /** No longer in the inbox, through no doing of this action. */
+  goneIds: string[];
+  starredIds: string[];
+  /** Sent by another address. */
+  mismatchedIds: string[];
+}
+
+/** Takes messages out of the action, and puts back those archived early. */
+export const skipMessages = async (
+  { action, ledger, mailApi, cache }: ActionContext,
+  { goneIds = [], starredIds = [], mismatchedIds = [] }: Partial<Rejections>,
+): Promise<void> => {
+  const stayingIds = new Set([...starredIds, ...mismatchedIds]);
+  const returningIds = ledger
+    .getIds('archivedEarly')
+    .filter(id => stayingIds.has(id));
+  await unarchiveMessages(mailApi, returningIds);
+
+  const skippedIds = [...stayingIds, ...goneIds];
+  if (skippedIds.length > 0) {
+    await ledger.setStatus(skippedIds, 'skipped');
+    cache.markRestored(returningIds);
+    cache.markStarred(starredIds);
+    cache.markRemoved(goneIds);
+    cache.releaseMessages(action.id, skippedIds);
+  }
+};
