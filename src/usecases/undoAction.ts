@@ -1,0 +1,24 @@
+import { actionUpdated } from '../store/events';
+import { selectAction } from '../store/selectors/historySelectors';
+import { canUndo } from '../utils/actionState';
+import type { AppThunk } from './AppThunk';
+
+/** Queues the undo; it runs after the action's request in flight. */
+export const undoAction =
+  (actionId: string): AppThunk =>
+  (dispatch, getState) => {
+    const previous = selectAction(getState(), actionId);
+    if (previous && canUndo(previous)) {
+      dispatch(
+        actionUpdated({
+          previous,
+          current: {
+            ...previous,
+            state: 'undoing',
+            isUndoRequested: true,
+            failure: null,
+          },
+        }),
+      );
+    }
+  };
