@@ -3,6 +3,7 @@ const ES_MODULE_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@gorhom',
+  '@notifee',
   '@reduxjs/toolkit',
   '@exodus',
   '@babel/runtime-corejs3',
