@@ -1,3 +1,10 @@
+const { buildSettings } = require('./scripts/buildSettings');
+
+const inlineBuildSettings = [
+  'transform-inline-environment-variables',
+  { include: Object.keys(buildSettings) },
+];
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
@@ -5,4 +12,9 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  // Jest reads the settings at run time, since its cache ignores the environment.
+  env: {
+    development: { plugins: [inlineBuildSettings] },
+    production: { plugins: [inlineBuildSettings] },
+  },
 };

@@ -1,11 +1,8 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { buildSettings } = require('./scripts/buildSettings');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Metro's cache key omits the environment, so it would serve stale settings.
+  cacheVersion: JSON.stringify(buildSettings),
+  resolver: { blockList: /[/\\]\.(venv|mypy_cache)[/\\]/ },
+});
