@@ -1,9 +1,9 @@
-/**
- * @format
- */
+// The entry point of release builds. Debug builds load dev/phone/index.ts.
+import './src/polyfills';
+import { registerApp } from './registerApp';
+import { createReleaseSettings } from './src/config/appSettings';
+import { createNativeDependencies } from './src/nativeDependencies';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+const settings = createReleaseSettings(process.env.SWEEPCADE_SERVER_HOST);
 
-AppRegistry.registerComponent(appName, () => App);
+registerApp(createNativeDependencies(settings));
