@@ -1,11 +1,20 @@
 import type { OutgoingMail } from '../types/mail';
-import { decodePercentEscapes } from './url';
 
 const MAILTO_URL = /^mailto:(?:\/\/)?([^?]*)\??([\s\S]*)$/i;
 
 /** Excludes `?`, so that a local part cannot be an RFC 2047 encoded word. */
 const RECIPIENT_ADDRESS =
   /^[\w.!#$%&'*+/=^`{|}~-]+@[\p{L}\p{N}_-]+(?:\.[\p{L}\p{N}_-]+)+$/u;
+
+/** Decodes once, as UTF-8. `+` and malformed escapes stay as written. */
+const decodePercentEscapes = (text: string): string =>
+  text.replace(/(?:%[89a-f][0-9a-f])+|%[0-7][0-9a-f]/gi, escapes => {
+    try {
+      return decodeURIComponent(escapes);
+    } catch {
+      return escapes;
+    }
+  });
 
 const findField = (query: string, name: string): string => {
   const prefix = `${name}=`;

@@ -65,13 +65,3 @@ export const isPublicHttpsUrl = (url: string): boolean => {
     isPublicHostName(webUrl.host)
   );
 };
-
-/** Decodes once, as UTF-8. `+` and malformed escapes stay as written. */
-export const decodePercentEscapes = (text: string): string =>
-  text.replace(/(?:%[89a-f][0-9a-f])+|%[0-7][0-9a-f]/gi, escapes => {
-    try {
-      return decodeURIComponent(escapes);
-    } catch {
-      return escapes;
-    }
-  });

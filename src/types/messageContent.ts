@@ -27,3 +27,23 @@ export interface FullMessage {
   headers: MessageHeaders;
   rootPart: MessagePart;
 }
+
+export interface SanitizedHtml {
+  /** The `<style>` elements. */
+  styles: string;
+  markup: string;
+}
+
+export type MessageBody =
+  | { kind: 'html'; html: SanitizedHtml }
+  | { kind: 'empty' }
+  | { kind: 'tooLarge' };
+
+export type Attachment = Pick<MessagePart, 'filename' | 'sizeBytes'>;
+
+/** What Email Detail shows. It is held in memory only. */
+export interface MessageContent {
+  headers: MessageHeaders;
+  body: MessageBody;
+  attachments: Attachment[];
+}
