@@ -9,10 +9,14 @@ export class PageReader {
   private readonly seenIds = new Set<string>();
 
   constructor(
-    private readonly mailApi: MailApi,
+    private readonly mailApi: Pick<MailApi, 'listMessages'>,
     private readonly request: ListRequest,
     private readonly pageSize = MAX_PAGE_SIZE,
   ) {}
+
+  get readCount(): number {
+    return this.seenIds.size;
+  }
 
   async readNextPage(): Promise<MessageReference[]> {
     const page = await this.mailApi.listMessages({

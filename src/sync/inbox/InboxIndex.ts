@@ -1,0 +1,180 @@
+import type { MessageReference } from '../../api/MailApi';
+import type { MessageSummary } from '../../types/mail';
+import { InboxRanking } from './InboxRanking';
+import {
+  createMessageRecord,
+  createSenderRecord,
+  isGroupable,
+  isUnreviewed,
+  MIN_GROUP_SIZE,
+  type MessageRecord,
+  type SenderRecord,
+} from './inboxRecords';
+
+export interface InboxIndexOptions {
+  getRandomNumber(): number;
+  isKept(id: string): boolean;
+}
+
+type SenderChanges = Partial<
+  Pick<SenderRecord, 'isCounted' | 'searchRevision' | 'reviewRevision'>
+>;
+
+/**
+ * The in-memory cache of one account's ids and senders. Records change only
+ * through its update methods, which keep `ranking` in step.
+ */
+export class InboxIndex {
+  readonly ranking = new InboxRanking();
+  readonly messageById = new Map<string, MessageRecord>();
+  unreviewedCount = 0;
+  /** The revision at which the latest inbox list started. */
+  listRevision = 0;
+  /** The revision at which the latest list that finished had started. */
+  finishedListRevision = 0;
+  private readonly senderByAddress = new Map<string, SenderRecord>();
+  private readonly inboxCountByThreadId = new Map<string | null, number>();
+  private revision = 0;
+
+  constructor(private readonly options: InboxIndexOptions) {}
+
+  /**
+   * Revisions order events. A request takes one when it starts, and its
+   * response cannot override what was learned after that.
+   */
+  createRevision(): number {
+    this.revision += 1;
+    return this.revision;
+  }
+
+  getOrCreateMessage(id: string): MessageRecord {
+    let message = this.messageById.get(id);
+    if (!message) {
+      message = createMessageRecord(id, this.options.getRandomNumber());
+      this.messageById.set(id, message);
+    }
+    return message;
+  }
+
+  getOrCreateSender(address: string): SenderRecord {
+    let sender = this.senderByAddress.get(address);
+    if (!sender) {
+      sender = createSenderRecord(address);
+      this.senderByAddress.set(address, sender);
+    }
+    return sender;
+  }
+
+  countThreadSiblings(message: MessageRecord): number {
+    return (this.inboxCountByThreadId.get(message.threadId) ?? 1) - 1;
+  }
+
+  updateMessage(message: MessageRecord, changes: Partial<MessageRecord>): void {
+    const previousSender = message.sender;
+    this.unlinkMessage(message);
+    Object.assign(message, changes);
+    this.linkMessage(message);
+    this.ranking.rankMessage(message);
+    if (message.sender) {
+      this.rankSender(message.sender);
+    }
+    if (previousSender && previousSender !== message.sender) {
+      previousSender.messages.delete(message);
+      this.rankSender(previousSender);
+    }
+  }
+
+  updateSender(sender: SenderRecord, changes: SenderChanges): void {
+    Object.assign(sender, changes);
+    this.ranking.rankSender(sender);
+    sender.messages.forEach(message => this.ranking.rankMessage(message));
+  }
+
+  /** Records that a list, which started at `revision`, found an inbox message. */
+  recordReference(
+    { id, threadId }: MessageReference,
+    revision: number,
+    changes: Partial<MessageRecord> = {},
+  ): MessageRecord {
+    const message = this.getOrCreateMessage(id);
+    this.updateMessage(message, {
+      ...changes,
+      ...(revision > message.revision && { isInInbox: true, revision }),
+      threadId,
+      isKept: this.options.isKept(id),
+    });
+    return message;
+  }
+
+  recordSummary(summary: MessageSummary): void {
+    const { id, threadId, fromAddress } = summary;
+    const message = this.getOrCreateMessage(id);
+    const sender = fromAddress ? this.getOrCreateSender(fromAddress) : null;
+    if (sender && sender !== message.sender) {
+      this.expireOutdatedCount(sender);
+    }
+    this.updateMessage(message, { summary, sender, threadId });
+  }
+
+  /** A sender that was counted before the latest list may have more mail. */
+  expireOutdatedCount(sender: SenderRecord): void {
+    if (sender.isCounted && sender.searchRevision < this.listRevision) {
+      this.updateSender(sender, { isCounted: false });
+    }
+  }
+
+  refreshKeptState(message: MessageRecord): void {
+    this.updateMessage(message, { isKept: this.options.isKept(message.id) });
+  }
+
+  /** Forgets which mail matches the query. Senders and headers stay cached. */
+  resetQueryMatches(): void {
+    this.messageById.forEach(message =>
+      this.updateMessage(message, { matchesQuery: false, listIndex: null }),
+    );
+    this.senderByAddress.forEach(sender =>
+      this.updateSender(sender, { isCounted: false }),
+    );
+  }
+
+  setShowsAllInSolo(showsAllInSolo: boolean): void {
+    this.ranking.showsAllInSolo = showsAllInSolo;
+    this.messageById.forEach(message => this.ranking.rankMessage(message));
+  }
+
+  private rankSender(sender: SenderRecord): void {
+    this.ranking.rankSender(sender);
+    // At this size, one message more or less moves the others between modes.
+    if (sender.groupMessages.size <= MIN_GROUP_SIZE) {
+      sender.groupMessages.forEach(other => this.ranking.rankMessage(other));
+    }
+  }
+
+  private linkMessage(message: MessageRecord): void {
+    this.adjustCounts(message, 1);
+    message.sender?.messages.add(message);
+    if (isGroupable(message)) {
+      message.sender?.groupMessages.add(message);
+    }
+  }
+
+  private unlinkMessage(message: MessageRecord): void {
+    this.adjustCounts(message, -1);
+    message.sender?.groupMessages.delete(message);
+  }
+
+  private adjustCounts(message: MessageRecord, delta: number): void {
+    const { sender, threadId } = message;
+    if (message.isInInbox) {
+      const inboxCount = this.inboxCountByThreadId.get(threadId) ?? 0;
+      this.inboxCountByThreadId.set(threadId, inboxCount + delta);
+    }
+    if (isUnreviewed(message)) {
+      this.unreviewedCount += delta;
+    }
+    if (sender && isUnreviewed(message)) {
+      sender.unreviewedCount += delta;
+      sender.sortedGroupMessages = null;
+    }
+  }
+}

@@ -1,0 +1,199 @@
+import type { MailGateway } from '../../api/quota/MailGateway';
+import type { QuotaPriority } from '../../api/quota/QuotaLimiter';
+import type { InboxQuery, Mode } from '../../types/deck';
+import {
+  AppError,
+  getFailureKind,
+  type FailureKind,
+} from '../../types/failure';
+import {
+  findMissingHeaders,
+  findMissingSearch,
+  hasAllDetails,
+  type CardSource,
+} from './cardDetails';
+import { DECK_SIZE } from './DeckBuilder';
+import type { InboxIndex } from './InboxIndex';
+import {
+  isAttributed,
+  type MessageRecord,
+  type SenderRecord,
+} from './inboxRecords';
+import { listInbox } from './listInbox';
+import type { ScanContext } from './scanContext';
+import { countSender, readHeader } from './senderDiscovery';
+
+const MAX_DISCOVERY_TASK_COUNT = 5;
+
+interface ScanRunOptions {
+  index: InboxIndex;
+  gateway: MailGateway;
+  query: InboxQuery;
+  /** A task has changed the index; the owner must call `startTasks` again. */
+  onProgress(): void;
+  onQuotaWaitChange(): void;
+  /** The run has stopped. */
+  onFailure(failure: FailureKind): void;
+}
+
+/** One list of the inbox, and the requests for senders and cards that follow. */
+export class ScanRun {
+  /** The list ended at its limit, before the end of the inbox. */
+  isTruncated = false;
+  private isListing = true;
+  private isDeckShort = true;
+  private waitingRequestCount = 0;
+  private readonly controller = new AbortController();
+  private readonly activeTasks = new Set<MessageRecord | SenderRecord>();
+  private readonly discoveryContext: ScanContext;
+  private readonly detailsContext: ScanContext;
+
+  constructor(private readonly options: ScanRunOptions) {
+    this.discoveryContext = this.createContext(() =>
+      this.isDeckShort ? 'promoted' : 'background',
+    );
+    this.detailsContext = this.createContext(() => 'interactive');
+  }
+
+  /** Every listed message has a sender, and every sender is counted. */
+  get isFinished(): boolean {
+    const { uncountedSenders } = this.options.index.ranking;
+    return this.hasAllSenders && uncountedSenders.size === 0;
+  }
+
+  get isIdle(): boolean {
+    return !this.isListing && this.activeTasks.size === 0;
+  }
+
+  get isWaitingForQuota(): boolean {
+    return this.waitingRequestCount > 0;
+  }
+
+  private get hasAllSenders(): boolean {
+    const { unattributedByDate } = this.options.index.ranking;
+    return !this.isListing && unattributedByDate.size === 0;
+  }
+
+  start(): void {
+    const context = this.createContext(() => 'promoted');
+    void this.runTask(async () => {
+      this.isTruncated = await listInbox(context, this.options.onProgress);
+      this.isListing = false;
+    });
+  }
+
+  stop(): void {
+    this.controller.abort();
+  }
+
+  /** Requests what `nextSources` lack, then goes on discovering senders. */
+  startTasks(mode: Mode, nextSources: CardSource[]): void {
+    const { index } = this.options;
+    const incompleteSources = nextSources.filter(
+      source => !hasAllDetails(index, source),
+    );
+    this.isDeckShort =
+      nextSources.length < DECK_SIZE || incompleteSources.length > 0;
+    incompleteSources.forEach(source => this.startDetailTasks(source));
+    this.startDiscoveryTasks(mode);
+  }
+
+  private startDetailTasks(source: CardSource): void {
+    const sender = findMissingSearch(this.options.index, source);
+    if (sender) {
+      this.startSearch(sender);
+    } else {
+      findMissingHeaders(source.messages).forEach(message =>
+        this.startHeaderRead(message),
+      );
+    }
+  }
+
+  private startDiscoveryTasks(mode: Mode): void {
+    const { ranking } = this.options.index;
+    // A random message most likely belongs to a large sender.
+    const unattributedMessages =
+      mode === 'bulk' ? ranking.unattributedSample : ranking.unattributedByDate;
+    const limit = MAX_DISCOVERY_TASK_COUNT;
+    for (const sender of ranking.uncountedSenders.getFirstItems(limit)) {
+      if (this.activeTasks.size < limit) {
+        this.startSearch(sender);
+      }
+    }
+    for (const message of unattributedMessages.getFirstItems(limit)) {
+      if (this.activeTasks.size < limit) {
+        this.startHeaderRead(message);
+      }
+    }
+  }
+
+  private startSearch(sender: SenderRecord): void {
+    // An address without a query is counted by reading every other header.
+    if (sender.searchQuery !== null || this.hasAllSenders) {
+      this.startTask(sender, () => countSender(this.discoveryContext, sender));
+    }
+  }
+
+  private startHeaderRead(message: MessageRecord): void {
+    const context = isAttributed(message)
+      ? this.detailsContext
+      : this.discoveryContext;
+    this.startTask(message, () => readHeader(context, message));
+  }
+
+  private startTask(
+    subject: MessageRecord | SenderRecord,
+    task: () => Promise<void>,
+  ): void {
+    if (!this.activeTasks.has(subject)) {
+      this.activeTasks.add(subject);
+      void this.runTask(async () => {
+        await task();
+        this.activeTasks.delete(subject);
+      });
+    }
+  }
+
+  private async runTask(task: () => Promise<void>): Promise<void> {
+    const failure = await task().then(() => null, getFailureKind);
+    if (this.controller.signal.aborted) {
+      return;
+    }
+    if (failure) {
+      this.stop();
+      this.options.onFailure(failure);
+    } else {
+      this.options.onProgress();
+    }
+  }
+
+  private createContext(getPriority: () => QuotaPriority): ScanContext {
+    const { index, gateway, query, onQuotaWaitChange } = this.options;
+    const { signal } = this.controller;
+    const client = gateway.createClient({
+      getPriority,
+      signal,
+      waitsOutRateLimit: true,
+      onQuotaWait: isWaiting => {
+        this.waitingRequestCount += isWaiting ? 1 : -1;
+        onQuotaWaitChange();
+      },
+    });
+    const rejectLateResponse = <Response>(response: Response): Response => {
+      if (signal.aborted) {
+        throw new AppError('cancelled', 'scan stopped before the response');
+      }
+      return response;
+    };
+    return {
+      index,
+      query,
+      mailApi: {
+        listMessages: request =>
+          client.listMessages(request).then(rejectLateResponse),
+        getMessageSummary: id =>
+          client.getMessageSummary(id).then(rejectLateResponse),
+      },
+    };
+  }
+}

@@ -1,0 +1,100 @@
+import type { InboxCache } from './InboxCache';
+import type { InboxIndex } from './InboxIndex';
+import type { MessageRecord } from './inboxRecords';
+
+interface InboxCacheListeners {
+  /** Mail left the cards or returned to them. */
+  onCardsChange(): void;
+  onSummaryRecord(): void;
+  /** Mail left or entered the inbox; `needsList` if the cache cannot place it. */
+  onInboxChange(needsList: boolean): void;
+  onPromote(ids: string[]): void;
+}
+
+/** Applies the reports of the action queue to `index`. */
+export const createInboxCache = (
+  index: InboxIndex,
+  listeners: InboxCacheListeners,
+): InboxCache => {
+  const claimedIdsByActionId = new Map<string, Set<string>>();
+
+  const adjustClaimCount = (id: string, delta: number): void => {
+    const message = index.getOrCreateMessage(id);
+    index.updateMessage(message, { claimCount: message.claimCount + delta });
+  };
+
+  const recordChanges = (
+    ids: string[],
+    changes: Partial<MessageRecord>,
+  ): void => {
+    const revision = index.createRevision();
+    for (const id of ids) {
+      index.updateMessage(index.getOrCreateMessage(id), {
+        ...changes,
+        revision,
+      });
+    }
+  };
+
+  return {
+    getSummary: id => index.messageById.get(id)?.summary ?? undefined,
+
+    recordSummary: summary => {
+      index.recordSummary(summary);
+      listeners.onSummaryRecord();
+    },
+
+    claimMessages: (actionId, ids) => {
+      const claimedIds = claimedIdsByActionId.get(actionId) ?? new Set();
+      claimedIdsByActionId.set(actionId, claimedIds);
+      for (const id of ids) {
+        if (!claimedIds.has(id)) {
+          claimedIds.add(id);
+          adjustClaimCount(id, 1);
+        }
+      }
+      listeners.onCardsChange();
+    },
+
+    releaseMessages: (actionId, ids) => {
+      const claimedIds = claimedIdsByActionId.get(actionId) ?? new Set();
+      for (const id of ids ?? [...claimedIds]) {
+        if (claimedIds.delete(id)) {
+          adjustClaimCount(id, -1);
+        }
+      }
+      if (claimedIds.size === 0) {
+        claimedIdsByActionId.delete(actionId);
+      }
+      listeners.onCardsChange();
+    },
+
+    markRemoved: ids => {
+      recordChanges(ids, { isInInbox: false });
+      if (ids.length > 0) {
+        listeners.onInboxChange(false);
+      }
+    },
+
+    markRestored: ids => {
+      recordChanges(ids, { isInInbox: true });
+      if (ids.length > 0) {
+        listeners.onInboxChange(
+          ids.some(id => !index.getOrCreateMessage(id).matchesQuery),
+        );
+      }
+    },
+
+    markStarred: ids => {
+      recordChanges(ids, { isStarred: true });
+      listeners.onCardsChange();
+    },
+
+    refreshKeptState: ids => {
+      ids.forEach(id => index.refreshKeptState(index.getOrCreateMessage(id)));
+      listeners.onCardsChange();
+    },
+
+    promoteCard: listeners.onPromote,
+  };
+};
