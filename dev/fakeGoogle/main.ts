@@ -1,0 +1,36 @@
+import { serve } from '@hono/node-server';
+import { z } from 'zod';
+import { createSystemClock } from '../../src/services/ClockService';
+import { createDevelopmentApp } from './createDevelopmentApp';
+
+const environmentSchema = z.object({
+  FAKE_GOOGLE_PORT: z.coerce.number().int().default(8090),
+  PREVIEW_URL: z.url().default('http://localhost:5173'),
+  GOOGLE_CLIENT_ID: z.string(),
+  GOOGLE_CLIENT_SECRET: z.string(),
+});
+
+const { data: environment, error } = environmentSchema.safeParse(process.env);
+if (!environment) {
+  console.error(z.prettifyError(error));
+  process.exit(1);
+}
+
+const app = createDevelopmentApp({
+  clock: createSystemClock(),
+  client: {
+    id: environment.GOOGLE_CLIENT_ID,
+    secret: environment.GOOGLE_CLIENT_SECRET,
+  },
+  previewUrl: environment.PREVIEW_URL,
+});
+
+serve(
+  {
+    fetch: app.fetch,
+    hostname: '127.0.0.1',
+    port: environment.FAKE_GOOGLE_PORT,
+  },
+  ({ address, port }) =>
+    console.log(`Fake Google is listening on http://${address}:${port}`),
+);
