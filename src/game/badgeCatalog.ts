@@ -53,12 +53,12 @@ export const BADGE_CATALOG = [
     { id: 'twister', icon: 'weather-tornado', threshold: 500 },
     { id: 'hurricane', icon: 'weather-hurricane', threshold: 1000 },
   ]),
-  ...defineBadges('mastery', 'level', [
-    { id: 'apprentice', icon: 'school', threshold: 2 },
-    { id: 'tactician', icon: 'chess-knight', threshold: 3 },
-    { id: 'virtuoso', icon: 'violin', threshold: 4 },
-    { id: 'grandmaster', icon: 'chess-queen', threshold: 5 },
-    { id: 'immortal', icon: 'infinity', threshold: 6 },
+  ...defineBadges('mastery', 'donePoints', [
+    { id: 'apprentice', icon: 'school', threshold: 250 },
+    { id: 'tactician', icon: 'chess-knight', threshold: 1000 },
+    { id: 'virtuoso', icon: 'violin', threshold: 3000 },
+    { id: 'grandmaster', icon: 'chess-queen', threshold: 8000 },
+    { id: 'immortal', icon: 'infinity', threshold: 20000 },
   ]),
   ...defineBadges('mastery', 'archivedCount', [
     { id: 'librarian', icon: 'bookshelf', threshold: 500 },

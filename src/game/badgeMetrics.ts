@@ -1,12 +1,10 @@
 import type { AccountTotals } from './accountTotals';
 import { BYTES_PER_MEGABYTE, type ActionTotals } from './actionTotals';
 import type { GameState } from './gameState';
-import { getLevel } from './levels';
 
 export type BadgeMetric =
-  | Exclude<keyof ActionTotals, 'points' | 'donePoints' | 'trashBytes'>
+  | Exclude<keyof ActionTotals, 'points' | 'trashBytes'>
   | keyof GameState['maxima']
-  | 'level'
   | 'trashMegabytes'
   | 'longestStreak'
   | 'activeDayCount'
@@ -32,7 +30,6 @@ export const calculateBadgeMetrics = (
     ...game.totals,
     ...game.streakTotals,
     ...game.maxima,
-    level: getLevel(game.totals.donePoints).number,
     trashMegabytes: Math.floor(game.totals.trashBytes / BYTES_PER_MEGABYTE),
     longestStreak: game.streak.longestStreak,
     shieldCount: game.streak.shields,

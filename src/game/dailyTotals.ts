@@ -19,6 +19,9 @@ export const adjustDailyTotals = (
   { date, cleanedCount }: DailyTotal,
   sign: Sign,
 ): DailyTotals => {
+  if (cleanedCount === 0) {
+    return dailyTotals;
+  }
   const entries = Object.entries({
     ...dailyTotals,
     [date]: adjustCounter(dailyTotals[date] ?? 0, cleanedCount, sign),

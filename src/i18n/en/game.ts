@@ -1,1 +1,40 @@
-export const game = {} as const;
+export const game = {
+  levels: {
+    rookie: 'Rookie',
+    sweeper: 'Sweeper',
+    sorter: 'Sorter',
+    filer: 'Filer',
+    inboxMaster: 'Inbox Master',
+    inboxGod: 'Inbox God',
+  },
+  levelNumber: 'Level {{number}}',
+  scoreBar: {
+    level: 'LV{{number}} {{name}}',
+    shortLevel: 'LV{{number}}',
+    label:
+      'Level {{number}}, {{name}}. Points: {{points, number}}. Day streak: {{streak}}. Shields: {{shields}}.',
+    hint: 'Opens your stats',
+  },
+  levelUp: {
+    title: 'Level up!',
+    announcement: 'Level up! You are now level {{number}}, {{name}}.',
+    nextLevel: 'Next up: {{name}}, at {{points, number}} points',
+    topLevel: 'That’s the top. No inbox can stop you now.',
+    continue: 'Keep going',
+  },
+  badgeNotice: {
+    title_one: 'Badge earned',
+    title_other: '{{count}} badges earned',
+    message_one: '{{title}}',
+    message_other: '{{title}} and {{otherCount}} more',
+  },
+  shieldNotice: {
+    earned: { title: 'Shield earned', message: 'It covers one missed day' },
+    consumed: { title: 'Shield used', message: 'Your streak lives on' },
+  },
+  session: {
+    cleaned: 'cleaned',
+    points: 'points',
+    minutes: 'minutes',
+  },
+} as const;

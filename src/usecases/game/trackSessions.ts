@@ -1,7 +1,9 @@
-import { getSessionExpiryMs, SESSION_TIMEOUT_MS } from '../../game/sessions';
+import { addListener, removeListener } from '@reduxjs/toolkit';
+import { SESSION_TIMEOUT_MS } from '../../game/sessions';
+import { actionSubmitted } from '../../store/events';
 import { selectOpenSession } from '../../store/selectors/gameSelectors';
 import { sessionEnded } from '../../store/slices/gameSlice';
-import type { RemoveListener } from '../../types/services';
+import type { CancelTimer, RemoveListener } from '../../types/services';
 import type { AppThunk } from '../AppThunk';
 
 /**
@@ -12,38 +14,32 @@ import type { AppThunk } from '../AppThunk';
 export const trackSessions =
   (): AppThunk<RemoveListener> =>
   (dispatch, getState, { clock, appState }) => {
-    const endSessionAt = (timestampMs: number) =>
-      dispatch(sessionEnded({ endedAt: new Date(timestampMs).toISOString() }));
-
-    // A new action only postpones the expiry, so no timer fires too late.
-    const checkExpiry = () => {
-      const session = selectOpenSession(getState());
-      const remainingMs = session
-        ? getSessionExpiryMs(session) - clock.now()
-        : 0;
-      if (session && remainingMs <= 0) {
-        endSessionAt(getSessionExpiryMs(session));
-      }
-      cancelTimer = clock.setTimer(
-        checkExpiry,
-        remainingMs > 0 ? remainingMs : SESSION_TIMEOUT_MS,
-      );
-    };
-
     const interruptedSession = selectOpenSession(getState());
     if (interruptedSession) {
-      endSessionAt(Date.parse(interruptedSession.lastActionAt));
+      dispatch(sessionEnded({ endedAt: interruptedSession.lastActionAt }));
     }
 
-    let cancelTimer = clock.setTimer(checkExpiry, SESSION_TIMEOUT_MS);
+    const endOpenSession = () =>
+      dispatch(sessionEnded({ endedAt: new Date(clock.now()).toISOString() }));
+
+    let cancelTimer: CancelTimer | undefined;
+    const actionListener = {
+      actionCreator: actionSubmitted,
+      effect: () => {
+        cancelTimer?.();
+        cancelTimer = clock.setTimer(endOpenSession, SESSION_TIMEOUT_MS);
+      },
+    };
+    dispatch(addListener(actionListener));
     const removeAppStateListener = appState.addListener(isForeground => {
       if (!isForeground) {
-        endSessionAt(clock.now());
+        endOpenSession();
       }
     });
 
     return () => {
-      cancelTimer();
+      cancelTimer?.();
+      dispatch(removeListener(actionListener));
       removeAppStateListener();
     };
   };
