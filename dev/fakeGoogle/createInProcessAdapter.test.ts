@@ -46,7 +46,7 @@ describe('transport', () => {
   it('responds once the latency has passed on the clock', async () => {
     const { gmail } = setUp({ latencyMs: 100 });
     const onResponse = jest.fn();
-    gmail.get('/messages').then(onResponse);
+    void gmail.get('/messages').then(onResponse);
     await jest.advanceTimersByTimeAsync(99);
     expect(onResponse).not.toHaveBeenCalled();
     await jest.advanceTimersByTimeAsync(1);

@@ -1,7 +1,7 @@
-import { serve } from '@hono/node-server';
 import { z } from 'zod';
 import { createSystemClock } from '../../src/services/ClockService';
 import { createDevelopmentApp } from './createDevelopmentApp';
+import { serveOnLoopback } from './serveOnLoopback';
 
 const environmentSchema = z.object({
   FAKE_GOOGLE_PORT: z.coerce.number().int().default(8090),
@@ -25,12 +25,6 @@ const app = createDevelopmentApp({
   previewUrl: environment.PREVIEW_URL,
 });
 
-serve(
-  {
-    fetch: app.fetch,
-    hostname: '127.0.0.1',
-    port: environment.FAKE_GOOGLE_PORT,
-  },
-  ({ address, port }) =>
-    console.log(`Fake Google is listening on http://${address}:${port}`),
+void serveOnLoopback(app, environment.FAKE_GOOGLE_PORT).then(({ url }) =>
+  console.log(`Fake Google is listening on ${url}`),
 );
