@@ -22,15 +22,11 @@ export type UnsubscribeResult =
   | 'failed';
 
 export type FilterResult =
-  | 'queued'
-  /** Stored before the request, so that undo can find an unconfirmed filter. */
-  | 'attempted'
   | 'created'
   | 'already_exists'
   | 'limit_reached'
   | 'unsupported_address'
-  | 'failed'
-  | 'removed';
+  | 'failed';
 
 /** One row of History. Its message ids are stored apart, in a ledger. */
 export interface Action {
@@ -43,6 +39,7 @@ export interface Action {
   scope: Mode;
   destination: Destination;
   senderAddress: string | null;
+  /** The display name, or else the address. */
   senderName: string;
   createdAt: string;
   /** The local calendar date of `createdAt`, as YYYY-MM-DD. */
@@ -71,6 +68,7 @@ export interface Action {
   /** The last four fields are null unless `type` is `unsubscribe`. */
   unsubscribeResult: UnsubscribeResult | null;
   filterResult: FilterResult | null;
+  /** Stored before the request, so that undo can find an unconfirmed filter. */
   filterCriteria: GmailFilterCriteria | null;
   filterId: string | null;
 }
@@ -78,4 +76,6 @@ export interface Action {
 export interface HistoryFilter {
   accountId: string | null;
   type: ActionType | null;
+  /** A part of the sender's name or address; empty matches all. */
+  senderText: string;
 }

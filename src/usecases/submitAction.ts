@@ -28,10 +28,7 @@ export type ActionTarget = Pick<
 >;
 
 type ActionOptions = Partial<
-  Pick<
-    Action,
-    'destination' | 'keptMessageId' | 'unsubscribeResult' | 'filterResult'
-  >
+  Pick<Action, 'destination' | 'keptMessageId' | 'unsubscribeResult'>
 >;
 
 /**
@@ -79,7 +76,7 @@ export const submitAction =
       scope: target.mode,
       destination: DEFAULT_DESTINATIONS[type],
       senderAddress: target.fromAddress,
-      senderName: [...target.fromName]
+      senderName: [...(target.fromName || (target.fromAddress ?? ''))]
         .slice(0, MAX_SENDER_NAME_LENGTH)
         .join(''),
       createdAt: new Date(nowMs).toISOString(),

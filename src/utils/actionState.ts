@@ -12,3 +12,9 @@ export const canUndo = (action: Action): boolean =>
   action.state === 'failed'
     ? !action.isUndoRequested && action.movedCount + action.unconfirmedCount > 0
     : action.state === 'pending' || action.state === 'done';
+
+/** Whether an unsubscribe request may have reached the sender. */
+export const mayHaveUnsubscribed = ({ unsubscribeResult }: Action): boolean =>
+  unsubscribeResult !== null &&
+  unsubscribeResult !== 'unavailable' &&
+  unsubscribeResult !== 'failed';

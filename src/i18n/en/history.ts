@@ -1,1 +1,81 @@
-export const history = {} as const;
+export const history = {
+  title: 'History',
+  cleanedCount: '{{count, number}} cleaned',
+  search: 'Search by sender',
+  searchField: 'Sender name or address',
+  timeAndState: '{{time}} · {{state}}',
+  closeSearch: 'Close search',
+  filter: {
+    account: 'Filter by account',
+    type: 'Filter by type',
+    allAccounts: 'All accounts',
+    allTypes: 'All types',
+  },
+  empty: {
+    title: 'Insert coin',
+    message: 'No actions yet — start swiping',
+    action: 'Start swiping',
+  },
+  noMatch: {
+    title: 'No match',
+    message: 'No actions match these filters.',
+    action: 'Clear filters',
+  },
+  loadFailed: 'Couldn’t load older actions',
+  undoLabel: 'Undo {{sender}}',
+  retryLabel: 'Retry {{sender}}',
+  state: {
+    pending: 'Pending',
+    done: 'Done',
+    failed: 'Failed',
+    undoing: 'Undoing',
+    undone: 'Undone',
+  },
+  pending: {
+    archive: 'Archiving {{processedCount, number}} of {{messageCount, number}}',
+    trash: 'Deleting {{processedCount, number}} of {{messageCount, number}}',
+    inbox: 'Keeping',
+    early:
+      'Out of the inbox · {{processedCount, number}} of {{messageCount, number}} checked',
+  },
+  done: {
+    archive: 'Archived {{emails}}',
+    trash: 'Deleted {{emails}}',
+    inbox: 'Kept {{emails}}',
+  },
+  failed: {
+    archive: 'Couldn’t archive {{emails}}',
+    trash: 'Couldn’t delete {{emails}}',
+    inbox: 'Couldn’t keep {{emails}}',
+    undo: 'Couldn’t undo',
+  },
+  unsubscribeSummary: {
+    archive: '{{result}} · {{count, number}} archived',
+    trash: '{{result}} · {{count, number}} deleted',
+  },
+  unsubscribeResult: {
+    unavailable: 'Blocked only',
+    attempted: 'Unsubscribe unconfirmed',
+    unsubscribed: 'Unsubscribed',
+    request_sent: 'Request sent',
+    page_opened: 'Page opened',
+    timed_out: 'Unsubscribe unanswered',
+    failed: 'Unsubscribe failed',
+    notBlocked: 'No unsubscribe link',
+  },
+  filterResult: {
+    created: 'Filter added for new mail',
+    already_exists: 'Gmail already had this filter',
+    limit_reached: 'Not blocked: Gmail’s limit of 1,000 filters is reached',
+    unsupported_address: 'Not blocked: Gmail can’t filter this address safely',
+    failed: 'Not blocked: Gmail didn’t create the filter',
+  },
+  note: {
+    keptNewest: 'Kept the newest',
+    skipped:
+      '{{count, number}} left alone: starred, already moved or from another address',
+    replaced: 'A later swipe took its place',
+    unrestored: '{{count, number}} couldn’t be restored',
+    unsubscribeStays: 'The unsubscribe itself stays',
+  },
+} as const;

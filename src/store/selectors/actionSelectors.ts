@@ -85,4 +85,5 @@ export const selectActionProgress = createSelector(
 
 export const selectShouldOfferEarlyArchive = (state: RootState): boolean =>
   state.settings.earlyArchive === 'unasked' &&
+  state.unsubscribe.length === 0 &&
   selectQueueProgress(state).remainingMs > EARLY_ARCHIVE_OFFER_THRESHOLD_MS;

@@ -4,12 +4,24 @@ import type { Action, HistoryFilter } from '../../types/action';
 import type { RootState } from '../rootReducer';
 import { selectRecentActions } from './actionSelectors';
 
+/** Removes differences of case, accents and apostrophe style. */
+const normalizeText = (text: string): string =>
+  text
+    .trim()
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '');
+
 export const matchesHistoryFilter = (
   action: Action,
-  { accountId, type }: HistoryFilter,
+  { accountId, type, senderText }: HistoryFilter,
 ): boolean =>
   (accountId === null || action.accountId === accountId) &&
-  (type === null || action.type === type);
+  (type === null || action.type === type) &&
+  (senderText === '' ||
+    normalizeText(
+      `${action.senderName} ${action.senderAddress ?? ''}`,
+    ).includes(normalizeText(senderText)));
 
 /** At least this many of the newest rows stay in the store. */
 const MIN_RECENT_ROW_COUNT = 20;

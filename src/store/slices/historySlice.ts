@@ -12,9 +12,13 @@ interface HistoryState {
   status: 'idle' | 'loading' | 'failed';
 }
 
-const createState = (
-  filter: HistoryFilter = { accountId: null, type: null },
-): HistoryState => ({
+export const EMPTY_HISTORY_FILTER: HistoryFilter = {
+  accountId: null,
+  type: null,
+  senderText: '',
+};
+
+const createState = (filter = EMPTY_HISTORY_FILTER): HistoryState => ({
   filter,
   storedRows: [],
   oldestPageIndex: null,

@@ -57,7 +57,7 @@ const createFilter = async (context: ActionContext): Promise<FilterFields> => {
     return { filterResult: 'limit_reached', filterCriteria: null };
   }
 
-  updateAction(store, action.id, { filterResult: 'attempted', filterCriteria });
+  updateAction(store, action.id, { filterCriteria });
   await store.saveState();
   try {
     return {
@@ -127,7 +127,7 @@ export const removeSenderFilter = async ({
   }
   await blockedSenders.removeSender(action.id);
   updateAction(store, action.id, {
-    filterResult: 'removed',
+    filterResult: null,
     filterCriteria: null,
     filterId: null,
   });

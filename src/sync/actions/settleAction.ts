@@ -5,6 +5,7 @@ import { noticePosted } from '../../store/slices/noticesSlice';
 import type { Action } from '../../types/action';
 import type { FailureKind } from '../../types/failure';
 import type { Notice } from '../../types/notice';
+import { mayHaveUnsubscribed } from '../../utils/actionState';
 import type { AccountContext } from './ActionContext';
 import type { OpenAction } from './resolveOverlap';
 
@@ -61,12 +62,7 @@ const listNotices = (action: Action): Notice[] => {
   if (action.unrestoredCount > 0) {
     notices.push({ kind: 'undoIncomplete', action });
   }
-  if (
-    action.state === 'undone' &&
-    action.type === 'unsubscribe' &&
-    action.unsubscribeResult !== 'unavailable' &&
-    action.unsubscribeResult !== 'failed'
-  ) {
+  if (action.state === 'undone' && mayHaveUnsubscribed(action)) {
     notices.push({ kind: 'unsubscribeUndone' });
   }
   return notices;

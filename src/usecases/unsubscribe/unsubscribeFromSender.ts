@@ -18,7 +18,6 @@ export const unsubscribeFromSender =
       submitAction(group, 'unsubscribe', {
         destination,
         unsubscribeResult: method ? 'attempted' : 'unavailable',
-        filterResult: 'queued',
       }),
     );
     if (action && method) {
