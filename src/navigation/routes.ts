@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { UnsubscribePrompt } from '../store/slices/unsubscribeSlice';
 
 export type TabParamList = {
   Swipe: undefined;
@@ -16,7 +17,7 @@ export type RootStackParamList = {
   ManageAccounts: undefined;
   BlockedSenders: undefined;
   RevokeHelp: undefined;
-  UnsubscribePage: { actionId: string; url: string };
+  UnsubscribePage: { prompt: UnsubscribePrompt; url: string };
 };
 
 export type RootScreenProps<RouteName extends keyof RootStackParamList> =

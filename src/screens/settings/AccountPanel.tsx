@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BodyText } from '../../components/ui/BodyText';
+import { Chip } from '../../components/ui/Chip';
+import { ListRow } from '../../components/ui/ListRow';
+import { SmallButton } from '../../components/ui/SmallButton';
+import { colors, spacing } from '../../theme/tokens';
+import type { Account } from '../../types/account';
+import { formatFullDate } from '../../utils/formatDate';
+import { RemoveAccountDialog } from './RemoveAccountDialog';
+import { SettingsSection } from './SettingsSection';
+
+interface AccountPanelProps {
+  account: Account;
+  color: string;
+  isActive: boolean;
+  onReconnect: () => void;
+}
+
+export const AccountPanel = ({
+  account,
+  color,
+  isActive,
+  onReconnect,
+}: AccountPanelProps): ReactElement => {
+  const { t } = useTranslation();
+  const [isRemoving, setIsRemoving] = useState(false);
+  const { email } = account;
+  return (
+    <SettingsSection>
+      <ListRow
+        icon="account"
+        iconColor={color}
+        title={account.displayName}
+        subtitle={email}
+        trailing={
+          isActive && <Chip label={t('accounts.active')} color={colors.keep} />
+        }
+      />
+      <View style={styles.footer}>
+        <BodyText size={13} color={colors.textLowEmphasis} style={styles.date}>
+          {t('accounts.addedOn', { date: formatFullDate(account.addedAt) })}
+        </BodyText>
+        {account.status === 'reauth_needed' && (
+          <SmallButton
+            label={t('common.reconnect')}
+            accessibilityLabel={t('accounts.reconnectLabel', { email })}
+            color={colors.warning}
+            onPress={onReconnect}
+          />
+        )}
+        <SmallButton
+          label={t('accounts.removeButton')}
+          accessibilityLabel={t('accounts.removeLabel', { email })}
+          color={colors.delete}
+          onPress={() => setIsRemoving(true)}
+        />
+      </View>
+      {isRemoving && (
+        <RemoveAccountDialog
+          account={account}
+          onCancel={() => setIsRemoving(false)}
+        />
+      )}
+    </SettingsSection>
+  );
+};
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  date: { flex: 1 },
+});
