@@ -16,14 +16,13 @@ import {
 import { useRuntimeLoader } from './src/hooks/useRuntimeLoader';
 import { createI18n } from './src/i18n/createI18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import type { Runtime } from './src/runtime/Runtime';
+import type { RuntimeLoader } from './src/runtime/createRuntimeLoader';
 import { StartupScreen } from './src/screens/startup/StartupScreen';
 import type { AppDependencies } from './src/services/AppDependencies';
 import { colors } from './src/theme/tokens';
 
 interface RuntimeGateProps {
-  /** Rejects when stored data cannot be read; it may be called again. */
-  loadRuntime: () => Promise<Runtime>;
+  loadRuntime: RuntimeLoader;
 }
 
 const RuntimeGate = ({ loadRuntime }: RuntimeGateProps): ReactElement => {

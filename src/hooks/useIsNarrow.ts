@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_REGULAR_WIDTH = 360;
+const MIN_REGULAR_WIDTH = 375;
 
 /** True on a narrow screen, or when large text leaves as little room. */
 export const useIsNarrow = (): boolean => {

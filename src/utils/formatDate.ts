@@ -51,3 +51,13 @@ export const formatRelativeDate = (
     ? formatMonthDay(parsedDate)
     : formatFullDate(parsedDate);
 };
+
+/** As `formatRelativeDate`, but "Mar 2025" outside the year of `nowMs`. */
+export const formatShortRelativeDate = (
+  date: DateInput,
+  nowMs: number,
+  t: TFunction,
+): string =>
+  isSameYear(parseDate(date), nowMs)
+    ? formatRelativeDate(date, nowMs, t)
+    : format(parseDate(date), 'MMM y');

@@ -16,7 +16,7 @@ interface Release extends Translation {
   velocityY: number;
 }
 
-interface DragState {
+export interface DragState {
   /** Null for a downward drag and for one without a dominant axis. */
   type: SwipeType | null;
   /** From 0 to 1, where 1 is the distance threshold. */

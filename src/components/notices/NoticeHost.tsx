@@ -10,7 +10,7 @@ import {
   selectCurrentNotice,
   selectHasWriteFailure,
 } from '../../store/selectors/statusSelectors';
-import { spacing } from '../../theme/tokens';
+import { colors, spacing } from '../../theme/tokens';
 import { Banner } from '../ui/Banner';
 import { HEADER_HEIGHT } from '../ui/ScreenHeader';
 import { NoticeToast } from './NoticeToast';

@@ -4,7 +4,7 @@ import { colors } from '../../theme/tokens';
 import { PixelText } from './PixelText';
 
 interface WordmarkProps {
-  size?: 16 | 24;
+  size?: 12 | 16 | 24;
 }
 
 export const Wordmark = ({ size = 16 }: WordmarkProps): ReactElement => {

@@ -1,0 +1,73 @@
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
+
+const MAX_FONT_SCALE = 1.5;
+/** The height that a card's essential text needs at font scale 1. */
+const MIN_CONTENT_HEIGHT = 215;
+const MIN_REGULAR_HEIGHT = 290;
+const MIN_REGULAR_WIDTH = 340;
+
+const IDENTITY_TEXT_HEIGHT = 74;
+const BULK_CHROME_HEIGHT = 44 + MIN_TOUCH_SIZE;
+const MIN_HERO_HEIGHT_WITH_PREVIEWS = 104;
+const SPRITE_HEIGHT_WITH_MARGIN = 12.5;
+const MAX_SPRITE_SCALE = 10;
+
+export const PREVIEW_ROW_HEIGHT = 33;
+
+export interface CardLayout {
+  width: number;
+  height: number;
+  padding: number;
+  /** The system font scale, limited to what fits into `height`. */
+  fontScale: number;
+  isShort: boolean;
+  isNarrow: boolean;
+}
+
+const clamp = (value: number, min: number, max: number): number =>
+  Math.max(min, Math.min(max, value));
+
+export const calculateCardLayout = (
+  width: number,
+  height: number,
+  systemFontScale: number,
+): CardLayout => {
+  const fontScale = clamp(
+    Math.min(systemFontScale, height / MIN_CONTENT_HEIGHT),
+    1,
+    MAX_FONT_SCALE,
+  );
+  const isShort = height / fontScale < MIN_REGULAR_HEIGHT;
+  return {
+    width,
+    height,
+    padding: isShort ? spacing.md : spacing.lg,
+    fontScale,
+    isShort,
+    isNarrow: width / fontScale < MIN_REGULAR_WIDTH,
+  };
+};
+
+/** A BULK card that lacks height drops subject rows, then shrinks its sprite. */
+export const fitBulkContent = (
+  { height, fontScale, isNarrow }: CardLayout,
+  availablePreviewCount: number,
+): { previewCount: number; spriteScale: number } => {
+  const rowHeight = PREVIEW_ROW_HEIGHT * fontScale;
+  const freeHeight =
+    height - BULK_CHROME_HEIGHT - IDENTITY_TEXT_HEIGHT * fontScale;
+  const previewCount = clamp(
+    Math.floor(
+      (freeHeight - MIN_HERO_HEIGHT_WITH_PREVIEWS * fontScale) / rowHeight,
+    ),
+    0,
+    availablePreviewCount,
+  );
+  const heroHeight = freeHeight - previewCount * rowHeight;
+  const spriteScale = clamp(
+    Math.floor(heroHeight / SPRITE_HEIGHT_WITH_MARGIN),
+    2,
+    isNarrow ? MAX_SPRITE_SCALE - 2 : MAX_SPRITE_SCALE,
+  );
+  return { previewCount, spriteScale };
+};

@@ -1,0 +1,121 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BodyText, MaxFontScaleContext } from '../../components/ui/BodyText';
+import { Icon } from '../../components/ui/Icon';
+import { PixelText } from '../../components/ui/PixelText';
+import { Touchable } from '../../components/ui/Touchable';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
+import {
+  selectQueueProgress,
+  type Progress,
+} from '../../store/selectors/actionSelectors';
+import { selectDeck } from '../../store/selectors/deckSelectors';
+import {
+  selectDeckActivity,
+  type DeckActivity,
+} from '../../store/selectors/swipeSelectors';
+import { colors, COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
+import type { Deck } from '../../types/deck';
+
+const describeActivity = (
+  activity: DeckActivity,
+  deck: Deck,
+  queue: Progress,
+  t: TFunction,
+): string => {
+  switch (activity) {
+    case 'paused':
+    case 'waitingForQuota':
+      return t(`swipe.status.${activity}`);
+    case 'moving':
+      return t('swipe.status.moving', {
+        done: queue.processedCount,
+        total: queue.messageCount,
+      });
+    case 'scanning':
+      return deck.attributedCount < deck.listedCount
+        ? t('swipe.status.scanning', {
+            done: deck.attributedCount,
+            total: deck.listedCount,
+          })
+        : t('swipe.status.starting');
+    case 'idle':
+      return deck.inboxTotal === null
+        ? ''
+        : t('swipe.status.inboxTotal', { count: deck.inboxTotal });
+  }
+};
+
+interface StatusRowProps {
+  onOpenQueue: () => void;
+}
+
+export const StatusRow = ({
+  onOpenQueue,
+}: StatusRowProps): ReactElement | null => {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  const deck = useAppSelector(selectDeck);
+  const activity = useAppSelector(selectDeckActivity);
+  const queue = useAppSelector(selectQueueProgress);
+  if (!deck) {
+    return null;
+  }
+
+  const count =
+    deck.mode === 'bulk' ? deck.bulkSenderCount : deck.soloMessageCount;
+  const status = describeActivity(activity, deck, queue, t);
+  const isMoving = activity === 'moving';
+  return (
+    <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+      <View style={styles.row}>
+        <PixelText size={10} color={colors.primary}>
+          {t(`common.mode.${deck.mode}`)}
+        </PixelText>
+        {count > 0 && (
+          <BodyText size={13} color={colors.textMediumEmphasis}>
+            {isNarrow
+              ? t('swipe.status.leftShort', { count })
+              : t(`swipe.status.left.${deck.mode}`, { count })}
+          </BodyText>
+        )}
+        <Touchable
+          accessibilityLabel={t('swipe.status.progressLabel', { status })}
+          onPress={onOpenQueue}
+          style={styles.progress}
+        >
+          <BodyText
+            size={13}
+            color={isMoving ? colors.archive : colors.textLowEmphasis}
+            numberOfLines={1}
+            style={styles.status}
+          >
+            {status}
+          </BodyText>
+          {isMoving && (
+            <Icon name="chevron-right" size={16} color={colors.archive} />
+          )}
+        </Touchable>
+      </View>
+    </MaxFontScaleContext>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
+  progress: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  status: { flexShrink: 1 },
+});

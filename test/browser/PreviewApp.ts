@@ -1,0 +1,113 @@
+import type { Locator, Page } from '@playwright/test';
+import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from './settings';
+
+const SCREENSHOT_DIRECTORY = 'build/screenshots';
+/** Long enough for a sheet, a drawer or a screen to finish opening. */
+const TRANSITION_DURATION_MS = 600;
+const DRAG_STEP_COUNT = 12;
+
+/** Drives the browser preview as a user does. */
+export class PreviewApp {
+  constructor(private readonly page: Page) {}
+
+  async open({ player }: { player?: 'veteran' } = {}) {
+    await this.page.goto(player ? `/?player=${player}` : '/');
+  }
+
+  /** Opens a new install, passes onboarding and signs in as `email`. */
+  async signIn(email: string, options: { player?: 'veteran' } = {}) {
+    await this.open(options);
+    await this.pressButton('Next');
+    await this.pressButton('Next');
+    await this.grantAccess('Connect Gmail', email);
+    await this.page.getByRole('tab', { name: 'Swipe' }).waitFor();
+  }
+
+  /** Presses the button that opens the consent page, and consents as `email`. */
+  async grantAccess(buttonName: string | RegExp, email: string) {
+    const popup = await this.openConsentPage(buttonName);
+    await popup.getByRole('radio', { name: email }).check();
+    await popup.getByRole('button', { name: 'Continue' }).click();
+  }
+
+  async openConsentPage(buttonName: string | RegExp): Promise<Page> {
+    const popup = this.page.waitForEvent('popup');
+    await this.pressButton(buttonName);
+    return popup;
+  }
+
+  async pressButton(name: string | RegExp) {
+    await this.page.getByRole('button', { name, exact: true }).click();
+  }
+
+  async openTab(name: string) {
+    await this.page.getByRole('tab', { name }).click();
+  }
+
+  /** Only the top card has a role, because the others are `aria-hidden`. */
+  getTopCard(): Locator {
+    return this.page.getByRole('button').and(this.page.getByTestId(/^card:/));
+  }
+
+  /** Drags from the centre of `target`, and leaves the pointer down. */
+  async startDrag(target: Locator, { x = 0, y = 0 }) {
+    await target.hover();
+    const box = (await target.boundingBox())!;
+    await this.page.mouse.down();
+    await this.page.mouse.move(
+      box.x + box.width / 2 + x,
+      box.y + box.height / 2 + y,
+      { steps: DRAG_STEP_COUNT },
+    );
+  }
+
+  async drag(target: Locator, offset: { x?: number; y?: number }) {
+    await this.startDrag(target, offset);
+    await this.page.mouse.up();
+  }
+
+  async setOnline(isOnline: boolean) {
+    await this.page.context().setOffline(!isOnline);
+  }
+
+  /** The app notices at its next token refresh, which a reload forces. */
+  async disconnectServer() {
+    await this.page.route('/server/**', route => route.abort());
+  }
+
+  /** Reloads the app with a storage that cannot be read. */
+  async failStorageReads() {
+    await this.page.addInitScript(() => {
+      Storage.prototype.getItem = () => {
+        throw new Error('Injected storage read failure');
+      };
+    });
+    await this.page.reload();
+  }
+
+  async failStorageWrites() {
+    await this.page.evaluate(() => {
+      Storage.prototype.setItem = () => {
+        throw new Error('Injected storage write failure');
+      };
+    });
+  }
+
+  /** Writes `<name>.png`, and with `hasSmallVariant` also `<name>.small.png`. */
+  async capture(
+    name: string,
+    { hasSmallVariant = false, delayMs = TRANSITION_DURATION_MS } = {},
+  ) {
+    await this.writeScreenshot(name, delayMs);
+    if (hasSmallVariant) {
+      await this.page.setViewportSize(SMALL_PHONE_VIEWPORT);
+      await this.writeScreenshot(`${name}.small`, delayMs);
+      await this.page.setViewportSize(PHONE_VIEWPORT);
+    }
+  }
+
+  private async writeScreenshot(name: string, delayMs: number) {
+    await this.page.waitForTimeout(delayMs);
+    await this.page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${name}.png` });
+  }
+}

@@ -1,0 +1,66 @@
+import { TEST_LOGINS } from '../../dev/mailboxes/testLogins';
+import { test } from '../browser/fixtures';
+
+const BOTH_SIZES = { hasSmallVariant: true };
+
+test('BULK card and sender sheet', async ({ app }) => {
+  await app.signIn(TEST_LOGINS.small);
+  await app.getTopCard().waitFor();
+  await app.capture('swipe-bulk', BOTH_SIZES);
+  await app.getTopCard().click({ delay: 700 });
+  await app.capture('swipe-sender-sheet', BOTH_SIZES);
+  await app.pressButton('More');
+  await app.capture('swipe-sender-sheet-more');
+});
+
+test('SOLO card, drags and undo card', async ({ app, page }) => {
+  await app.signIn(TEST_LOGINS.small, { player: 'veteran' });
+  await app.pressButton('Open menu');
+  await page.getByLabel(/^SOLO/).click();
+  await app.capture('swipe-solo', BOTH_SIZES);
+  for (const [name, offset] of [
+    ['keep', { x: 120 }],
+    ['archive', { x: -120 }],
+    ['delete', { y: -120 }],
+  ] as const) {
+    await app.startDrag(app.getTopCard(), offset);
+    await app.capture(`swipe-drag-${name}`, { delayMs: 100 });
+    await page.mouse.up();
+  }
+  await app.capture('swipe-undo-card', { ...BOTH_SIZES, delayMs: 300 });
+});
+
+test('large inbox with a scan and a pending action', async ({ app, page }) => {
+  await app.signIn(TEST_LOGINS.large);
+  await app.getTopCard().waitFor();
+  await app.capture('swipe-scan-progress', BOTH_SIZES);
+  await app.pressButton('Archive all');
+  await app.pressButton('Not now');
+  await page.getByText('keep the app open').waitFor();
+  await app.capture('swipe-queue-progress', BOTH_SIZES);
+});
+
+test('active and emptied filter', async ({ app, page }) => {
+  await app.signIn(TEST_LOGINS.small);
+  await app.pressButton('Open menu');
+  await page.getByLabel('Promotions').click();
+  await app.capture('swipe-filter', BOTH_SIZES);
+});
+
+for (const [mode, buttonName] of [
+  ['BULK', 'Keep all'],
+  ['SOLO', 'Keep'],
+] as const) {
+  test(`unusual ${mode} cards`, async ({ app, page }) => {
+    await app.signIn(TEST_LOGINS.unusual, { player: 'veteran' });
+    await app.pressButton('Open menu');
+    await page.getByLabel(new RegExp(`^${mode}`)).click();
+    for (const cardNumber of [1, 2, 3, 4]) {
+      await app.capture(
+        `swipe-unusual-${mode.toLowerCase()}-${cardNumber}`,
+        BOTH_SIZES,
+      );
+      await app.pressButton(buttonName);
+    }
+  });
+}
