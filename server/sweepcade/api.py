@@ -20,7 +20,6 @@ def create_api() -> APIFlask:
         version=version("sweepcade"),
         docs_path=None,
         spec_path=None,
-        static_folder=None,
     )
     app.config.update(
         AUTO_SERVERS=False,

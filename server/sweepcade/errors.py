@@ -3,7 +3,7 @@
 import logging
 
 from apiflask import APIFlask, HTTPError
-from flask.typing import ResponseReturnValue
+from flask import Response, make_response
 from sqlalchemy import exc
 
 from sweepcade.schemas import ErrorCode, ErrorResponse
@@ -47,15 +47,15 @@ def register_error_handlers(app: APIFlask) -> None:
         app.register_error_handler(error_class, render_database_error)
 
 
-def render_error(error: HTTPError) -> ResponseReturnValue:
+def render_error(error: HTTPError) -> Response:
     body = ErrorResponse(
         code=ERROR_CODES_BY_STATUS.get(error.status_code, "invalid_request"),
         message=describe_invalid_fields(error.detail) or str(error.message),
     )
-    return body.model_dump(), error.status_code, error.headers
+    return make_response(body.model_dump(), error.status_code, error.headers)
 
 
-def render_database_error(error: Exception) -> ResponseReturnValue:
+def render_database_error(error: Exception) -> Response:
     logger.error("The database is unavailable: %s", error)
     return render_error(HTTPError(503, DATABASE_ERRORS[503]))
 

@@ -32,7 +32,7 @@ def register_rate_limits(app: Flask, settings: WebSettings) -> None:
             "socket_connect_timeout": STORAGE_TIMEOUT_SECONDS,
             "socket_timeout": STORAGE_TIMEOUT_SECONDS,
         },
-        storage_uri=settings.rate_limit_storage_url.get_secret_value(),
+        storage_uri=settings.rate_limit_storage_url,
     )
     limiter.limit(settings.auth_rate_limit)(auth_routes.blueprint)
     limiter.limit(settings.telemetry_rate_limit)(telemetry_routes.blueprint)

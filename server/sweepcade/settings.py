@@ -42,7 +42,10 @@ def split_list(value: str | list[str]) -> list[str]:
 
 def validate_rate_limit(value: str) -> str:
     # Flask-Limiter would ignore a limit that it cannot parse.
-    limits.parse_many(value)
+    try:
+        limits.parse_many(value)
+    except ValueError:
+        raise ValueError("expected a limit such as 60/minute") from None
     return value
 
 
@@ -88,7 +91,7 @@ class WebSettings(DatabaseSettings):
     trusted_proxy_count: NonNegativeInt = 0
     auth_rate_limit: RateLimit = "120/minute"
     telemetry_rate_limit: RateLimit = "60/minute"
-    rate_limit_storage_url: SecretStr = SecretStr("memory://")
+    rate_limit_storage_url: str = Field("memory://", pattern=r"^(memory|rediss?)://", repr=False)
 
     android_cert_fingerprints: Annotated[
         list[CertificateFingerprint], BeforeValidator(split_list)
@@ -116,4 +119,4 @@ def describe_problem(details: ErrorDetails) -> str:
     variable_name = str(details["loc"][0]).upper()
     if details["type"] == "missing":
         return f"{variable_name} is not set"
-    return f"{variable_name} is invalid ({details['msg']})"
+    return f"{variable_name} is invalid ({details['msg'].removeprefix('Value error, ')})"
