@@ -35,12 +35,12 @@ test('large inbox with a scan and a pending action', async ({ app, page }) => {
   await app.getTopCard().waitFor();
   await app.capture('swipe-scan-progress', BOTH_SIZES);
   await app.pressButton('Archive all');
-  await app.pressButton('Not now');
+  await app.pressButton('Check each email first');
   await page.getByText('keep the app open').waitFor();
   await app.capture('swipe-queue-progress', BOTH_SIZES);
 });
 
-test('active and emptied filter', async ({ app, page }) => {
+test('active filter', async ({ app, page }) => {
   await app.signIn(TEST_LOGINS.small);
   await app.pressButton('Open menu');
   await page.getByLabel('Promotions').click();

@@ -4,9 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { noticeDismissed } from '../../store/slices/noticesSlice';
 import { colors } from '../../theme/tokens';
+import type { Action } from '../../types/action';
 import type { Notice } from '../../types/notice';
 import { Toast, type ToastContent } from '../ui/Toast';
 import { ActionFailureToast } from './ActionFailureToast';
+
+const describeUnsubscribeFailure = (
+  { unsubscribeResult, senderName: sender }: Action,
+  t: TFunction,
+): string =>
+  unsubscribeResult === 'timed_out'
+    ? t('notices.unsubscribeTimedOut', { sender })
+    : t('notices.unsubscribeFailed', { sender });
+
+const describeFilterResult = (
+  { filterResult, senderName: sender }: Action,
+  t: TFunction,
+): string =>
+  filterResult === 'already_exists' || filterResult === 'limit_reached'
+    ? t(`notices.filter.${filterResult}`, { sender })
+    : t('notices.filter.failed', { sender });
 
 const describeNotice = (
   notice: Exclude<Notice, { kind: 'actionFailed' }>,
@@ -38,6 +55,18 @@ const describeNotice = (
         message: t('notices.undoIncomplete', {
           count: notice.action.unrestoredCount,
         }),
+      };
+    case 'unsubscribeFailed':
+      return {
+        icon: 'email-alert',
+        color: colors.warning,
+        message: describeUnsubscribeFailure(notice.action, t),
+      };
+    case 'filterNotCreated':
+      return {
+        icon: 'filter-off',
+        color: colors.warning,
+        message: describeFilterResult(notice.action, t),
       };
     case 'unsubscribeUndone':
       return {

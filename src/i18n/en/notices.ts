@@ -17,6 +17,14 @@ export const notices = {
   queueFull: 'Too many moves are waiting for Gmail. Give them a moment.',
   undoIncomplete_one: '1 email couldn’t be restored.',
   undoIncomplete_other: '{{count, number}} emails couldn’t be restored.',
+  unsubscribeFailed: 'Couldn’t unsubscribe from {{sender}}.',
+  unsubscribeTimedOut: '{{sender}} didn’t answer the unsubscribe request.',
+  filter: {
+    already_exists: '{{sender}} was already blocked in Gmail.',
+    limit_reached:
+      'Couldn’t block {{sender}}: Gmail allows only 1,000 filters.',
+    failed: 'Couldn’t block {{sender}}. New mail may still arrive.',
+  },
   unsubscribeUndone:
     'Your mail is back. The unsubscribe itself can’t be undone.',
   differentAccountConnected:
