@@ -128,7 +128,7 @@ export class TestRuntime extends TestDevice {
 
   async setUp(options: TestRuntimeOptions): Promise<void> {
     const { isSignedIn = true, isOnline = true } = options;
-    writeStoredState(this.storage, options);
+    await writeStoredState(this.storage, options);
     await options.beforeLaunch?.(this);
     if (isSignedIn) {
       await this.loadRuntime();

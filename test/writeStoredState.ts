@@ -1,14 +1,9 @@
-import { KEY_PREFIX } from 'redux-persist';
-import type { Streak } from '../src/game/streak';
-import { STORAGE_VERSION } from '../src/store/persistence/migrations';
-import {
-  PERSISTED_SLICES,
-  rootReducer,
-  type RootState,
-} from '../src/store/rootReducer';
-import type { Settings } from '../src/types/settings';
-import type { FakeStorage } from './services/FakeStorage';
 import { createNextState } from '@reduxjs/toolkit';
+import { writePersistedSlices } from '../dev/writePersistedSlices';
+import type { Streak } from '../src/game/streak';
+import { rootReducer, type RootState } from '../src/store/rootReducer';
+import type { KeyValueStorage } from '../src/types/services';
+import type { Settings } from '../src/types/settings';
 
 export interface StoredStateOverrides {
   points?: number;
@@ -19,10 +14,10 @@ export interface StoredStateOverrides {
 }
 
 /** Stores the state of a new install with `overrides` applied. */
-export const writeStoredState = (
-  storage: FakeStorage,
+export const writeStoredState = async (
+  storage: KeyValueStorage,
   { points = 0, streak, settings, editState }: StoredStateOverrides,
-): void => {
+): Promise<void> => {
   const initialState = rootReducer(undefined, { type: 'test/initialized' });
   const state = createNextState(initialState, draft => {
     draft.game.totals.points = points;
@@ -30,16 +25,7 @@ export const writeStoredState = (
     Object.assign(draft.settings, settings);
     editState?.(draft);
   });
-  if (state === initialState) {
-    return;
+  if (state !== initialState) {
+    await writePersistedSlices(storage, state);
   }
-  // redux-persist serializes each slice, and then the object that holds them.
-  const serializedSlices = Object.fromEntries([
-    ...PERSISTED_SLICES.map(name => [name, JSON.stringify(state[name])]),
-    [
-      '_persist',
-      JSON.stringify({ version: STORAGE_VERSION, rehydrated: true }),
-    ],
-  ]);
-  storage.values.set(`${KEY_PREFIX}root`, JSON.stringify(serializedSlices));
 };
