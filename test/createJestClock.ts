@@ -3,6 +3,8 @@ import type { VirtualClock } from '../dev/fakeGoogle/virtualClock';
 import { createSystemClock } from '../src/services/ClockService';
 
 const MIN_STEP_MS = 50;
+/** A looping animation runs every frame of a long wait, so frames are few. */
+const FRAME_DURATION_MS = 50;
 
 /**
  * React commits only between steps, and a commit may set further timers. Steps
@@ -38,7 +40,15 @@ export const advanceFakeTime = async (durationMs: number): Promise<void> => {
 
 /** Installs Jest's fake timers, which also drive React Native's animations. */
 export const createJestClock = (now: Date): VirtualClock => {
-  jest.useFakeTimers({ now });
+  jest.useFakeTimers({
+    now,
+    doNotFake: ['requestAnimationFrame', 'cancelAnimationFrame'],
+  });
+  Object.assign(globalThis, {
+    requestAnimationFrame: (callback: (timeMs: number) => void) =>
+      setTimeout(() => callback(performance.now()), FRAME_DURATION_MS),
+    cancelAnimationFrame: (timer: number) => clearTimeout(timer),
+  });
   return {
     ...createSystemClock(),
     advanceBy: advanceFakeTime,

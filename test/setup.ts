@@ -4,6 +4,8 @@ import failOnConsole from 'jest-fail-on-console';
 const LIBRARY_WARNINGS = [
   // @gorhom/bottom-sheet
   /Dependencies should only be used on the web/i,
+  // The same library, because the test renderer has no native views.
+  /Couldn't find the scrollable node handle id/,
   // react-native-drawer-layout
   /InteractionManager has been deprecated/,
 ];
