@@ -39,16 +39,15 @@ const convertSizeAttributes = (
 ): string => {
   const width = parsePixels(attributes.get('width'));
   const height = parsePixels(attributes.get('height'));
+  const fluidWidth = `width:min(${width}px,100%);`;
   if (tagName === 'table' && width >= MIN_FLUID_WIDTH_PX) {
-    return `width:${width}px;`;
+    return fluidWidth;
   }
-  if (tagName === 'img' && width < MIN_FLUID_WIDTH_PX) {
-    return 'max-width:none;';
+  if (tagName === 'img' && width >= MIN_FLUID_WIDTH_PX) {
+    const aspectRatio = height > 0 ? `${width}/${height}` : 'auto';
+    return `${fluidWidth}max-width:${width}px;height:auto;aspect-ratio:${aspectRatio};`;
   }
-  if (tagName === 'img' && width > 0 && height > 0) {
-    return `height:auto;aspect-ratio:${width}/${height};`;
-  }
-  return '';
+  return tagName === 'img' && width > 0 ? 'max-width:none;' : '';
 };
 
 /** Returns the inline style with which an element fits the viewport. */
@@ -59,7 +58,7 @@ export const buildFittedStyle = (
   const style = attributes.get('style') ?? '';
   return FIXED_WIDTH_TAGS.has(tagName)
     ? style
-    : fitCssWidths(convertSizeAttributes(tagName, attributes) + style);
+    : convertSizeAttributes(tagName, attributes) + fitCssWidths(style);
 };
 
 /** Lets a long URL wrap inside a table, where `overflow-wrap` does not. */

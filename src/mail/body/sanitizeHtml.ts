@@ -34,11 +34,21 @@ const sanitizeStartTag = (tagName: string, attributeSource: string): string => {
   return `<${tagName}${serializedAttributes.join('')}>`;
 };
 
-/** The escaped slash keeps `css` from closing its element. */
-const sanitizeStyleElement = (attributeSource: string, css: string): string =>
-  sanitizeStartTag('style', attributeSource) +
-  fitCssWidths(css).replaceAll('</', '<\\/') +
-  '</style>';
+/**
+ * The web view reports the app's dark theme, but the page is white. The two
+ * replacement conditions are always false and always true.
+ */
+const forceLightScheme = (css: string): string =>
+  css
+    .replace(/prefers-color-scheme\s*:\s*dark/gi, 'max-width:0')
+    .replace(/prefers-color-scheme\s*:\s*light/gi, 'min-width:0');
+
+const sanitizeStyleElement = (attributeSource: string, css: string): string => {
+  const startTag = sanitizeStartTag('style', attributeSource);
+  // The escaped slash keeps `css` from closing its element.
+  const rules = fitCssWidths(css).replaceAll('</', '<\\/');
+  return forceLightScheme(`${startTag}${rules}</style>`);
+};
 
 const sanitizeMarkup = (markup: string): string =>
   filterXSS(markup, {
