@@ -49,6 +49,8 @@ export const RootNavigator = (): ReactElement => {
                 <Stack.Screen
                   name="EmailDetail"
                   component={EmailDetailScreen}
+                  // On iOS 26 the back gesture would take the cue bar's right swipe.
+                  options={{ fullScreenGestureEnabled: false }}
                 />
                 <Stack.Screen
                   name="ManageAccounts"
