@@ -6,7 +6,6 @@ const ES_MODULE_PACKAGES = [
   '@notifee',
   '@reduxjs/toolkit',
   '@exodus',
-  '@babel/runtime-corejs3',
   'react-redux',
   'immer',
   'uuid',
