@@ -3,15 +3,17 @@ import type { CancelTimer, Clock } from '../../types/services';
 import { QuotaWindow } from './QuotaWindow';
 
 /**
- * The units to which each priority may fill the window; a higher limit is also
- * served first. `promoted` is a scan that the player is waiting for. It stops
- * short of Gmail's limit, so that it cannot block a label change or an undo.
+ * A request is sent if the window stays within `limitUnits` even while higher
+ * priorities go on spending `reservedUnitsPerSecond`. A higher limit is served
+ * first. The details of a card every 2 s cost 20 units per second.
  */
-const WINDOW_LIMIT_UNITS = {
-  interactive: 6000,
-  promoted: 5800,
-  verification: 5200,
-  background: 4000,
+const BUDGETS = {
+  /** Card details, Email Detail, label changes and undo. */
+  interactive: { limitUnits: 6000, reservedUnitsPerSecond: 0 },
+  /** Scanning and verification that the player is waiting for. */
+  promoted: { limitUnits: 5800, reservedUnitsPerSecond: 20 },
+  verification: { limitUnits: 5400, reservedUnitsPerSecond: 20 },
+  background: { limitUnits: 4000, reservedUnitsPerSecond: 0 },
 };
 
 const MAX_IN_FLIGHT_COUNT = 5;
@@ -19,7 +21,7 @@ const MAX_IN_FLIGHT_COUNT = 5;
 /** How often blocked requests are checked for free quota and a new priority. */
 const POLL_INTERVAL_MS = 100;
 
-export type QuotaPriority = keyof typeof WINDOW_LIMIT_UNITS;
+export type QuotaPriority = keyof typeof BUDGETS;
 
 export interface QuotaRequest {
   units: number;
@@ -34,11 +36,11 @@ interface QueueEntry {
   request: QuotaRequest;
   isWaitingForQuota: boolean;
   startRequest(): void;
-  cancelRequest(): void;
+  rejectRequest(error: AppError): void;
 }
 
 const getLimitUnits = (entry: QueueEntry): number =>
-  WINDOW_LIMIT_UNITS[entry.request.getPriority()];
+  BUDGETS[entry.request.getPriority()].limitUnits;
 
 /** Keeps one account's requests within Gmail's quota and concurrency limits. */
 export class QuotaLimiter {
@@ -67,40 +69,47 @@ export class QuotaLimiter {
 
   private acquireSlot(request: QuotaRequest): Promise<void> {
     return new Promise((resolve, reject) => {
-      const entry: QueueEntry = {
+      this.queue.add({
         request,
         isWaitingForQuota: false,
         startRequest: resolve,
-        cancelRequest: () => {
-          this.removeEntry(entry);
-          reject(new AppError('cancelled', 'signal aborted before the send'));
-        },
-      };
-      if (request.signal?.aborted) {
-        entry.cancelRequest();
-        return;
-      }
-      request.signal?.addEventListener('abort', entry.cancelRequest);
-      this.queue.add(entry);
+        rejectRequest: reject,
+      });
+      // A signal holds this listener only once, however many requests share it.
+      request.signal?.addEventListener('abort', this.drainQueue);
       this.drainQueue();
     });
   }
 
-  private drainQueue(): void {
+  private readonly drainQueue = (): void => {
+    for (const entry of this.queue) {
+      if (entry.request.signal?.aborted) {
+        this.removeEntry(entry);
+        entry.rejectRequest(
+          new AppError('cancelled', 'signal aborted before the send'),
+        );
+      }
+    }
     while (this.queue.size > 0 && this.inFlightCount < MAX_IN_FLIGHT_COUNT) {
       const entry = [...this.queue].reduce((first, other) =>
         getLimitUnits(other) > getLimitUnits(first) ? other : first,
       );
-      const { units } = entry.request;
-      if (this.window.getUsedUnits() + units > getLimitUnits(entry)) {
+      if (!this.hasQuota(entry.request)) {
         this.waitForQuota();
         return;
       }
-      this.window.addCharge(units);
+      this.window.addCharge(entry.request.units);
       this.inFlightCount += 1;
       this.removeEntry(entry);
       entry.startRequest();
     }
+  };
+
+  private hasQuota({ units, getPriority }: QuotaRequest): boolean {
+    const { limitUnits, reservedUnitsPerSecond } = BUDGETS[getPriority()];
+    return (
+      this.window.getPeakUnits(reservedUnitsPerSecond) + units <= limitUnits
+    );
   }
 
   private waitForQuota(): void {
@@ -119,7 +128,6 @@ export class QuotaLimiter {
 
   private removeEntry(entry: QueueEntry): void {
     this.queue.delete(entry);
-    entry.request.signal?.removeEventListener('abort', entry.cancelRequest);
     if (entry.isWaitingForQuota) {
       entry.request.onQuotaWait?.(false);
     }

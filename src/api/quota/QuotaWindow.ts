@@ -5,8 +5,8 @@ export const QUOTA_WINDOW_MS = 61_000;
 
 /** Sums the quota units that were charged within the last `QUOTA_WINDOW_MS`. */
 export class QuotaWindow {
-  private readonly charges: { elapsedMs: number; units: number }[] = [];
-  private usedUnits = 0;
+  /** Newest first. */
+  private charges: { elapsedMs: number; units: number }[] = [];
   private elapsedMs = 0;
   private lastTimestampMs: number;
 
@@ -15,17 +15,30 @@ export class QuotaWindow {
   }
 
   addCharge(units: number): void {
-    this.charges.push({ elapsedMs: this.readElapsedMs(), units });
-    this.usedUnits += units;
+    this.charges.unshift({ elapsedMs: this.readElapsedMs(), units });
   }
 
-  getUsedUnits(): number {
+  /**
+   * Returns the highest sum that the window will reach if `unitsPerSecond` are
+   * charged from now on. That is far above the present sum after a burst, which
+   * frees nothing for a minute, and close to it under a steady load.
+   */
+  getPeakUnits(unitsPerSecond: number): number {
     const windowStartMs = this.readElapsedMs() - QUOTA_WINDOW_MS;
-    while (this.charges[0] && this.charges[0].elapsedMs <= windowStartMs) {
-      this.usedUnits -= this.charges[0].units;
-      this.charges.shift();
+    this.charges = this.charges.filter(
+      ({ elapsedMs }) => elapsedMs > windowStartMs,
+    );
+    let newerUnits = 0;
+    let peakUnits = 0;
+    for (const { elapsedMs, units } of this.charges) {
+      const secondsUntilExpiry = (elapsedMs - windowStartMs) / 1000;
+      newerUnits += units;
+      peakUnits = Math.max(
+        peakUnits,
+        newerUnits + unitsPerSecond * secondsUntilExpiry,
+      );
     }
-    return this.usedUnits;
+    return peakUnits;
   }
 
   /** Monotonic time: a wall clock that is set back does not extend the window. */

@@ -97,8 +97,13 @@ export class InboxIndex {
     changes: Partial<MessageRecord> = {},
   ): MessageRecord {
     const message = this.getOrCreateMessage(id);
+    // Mail that joins a conversation is seldom its sender's only message, so
+    // it is twice as likely to be sampled.
+    const isJoiningThread =
+      message.threadId === null && this.inboxCountByThreadId.has(threadId);
     this.updateMessage(message, {
       ...changes,
+      sampleRank: message.sampleRank / (isJoiningThread ? 2 : 1),
       ...(revision > message.revision && { isInInbox: true, revision }),
       threadId,
       isKept: this.options.isKept(id),

@@ -10,6 +10,7 @@ import {
   findMissingHeaders,
   findMissingSearch,
   hasAllDetails,
+  needsDiscovery,
   type CardSource,
 } from './cardDetails';
 import { DECK_SIZE } from './DeckBuilder';
@@ -23,7 +24,8 @@ import { listInbox } from './listInbox';
 import type { ScanContext } from './scanContext';
 import { countSender, readHeader } from './senderDiscovery';
 
-const MAX_DISCOVERY_TASK_COUNT = 5;
+/** Discovery starts no task beyond this many; the list counts as one. */
+const MAX_TASK_COUNT = 5;
 
 interface ScanRunOptions {
   index: InboxIndex;
@@ -89,12 +91,20 @@ export class ScanRun {
   /** Requests what `nextSources` lack, then goes on discovering senders. */
   startTasks(mode: Mode, nextSources: CardSource[]): void {
     const { index } = this.options;
-    const incompleteSources = nextSources.filter(
-      source => !hasAllDetails(index, source),
-    );
     this.isDeckShort =
-      nextSources.length < DECK_SIZE || incompleteSources.length > 0;
-    incompleteSources.forEach(source => this.startDetailTasks(source));
+      nextSources.length < DECK_SIZE ||
+      nextSources.some(source => needsDiscovery(index, source));
+    const [topSource] = nextSources;
+    // An empty deck spends nothing else while its first card is a read away.
+    if (
+      topSource &&
+      !hasAllDetails(index, topSource) &&
+      !needsDiscovery(index, topSource)
+    ) {
+      this.startDetailTasks(topSource);
+      return;
+    }
+    nextSources.forEach(source => this.startDetailTasks(source));
     this.startDiscoveryTasks(mode);
   }
 
@@ -114,7 +124,7 @@ export class ScanRun {
     // A random message most likely belongs to a large sender.
     const unattributedMessages =
       mode === 'bulk' ? ranking.unattributedSample : ranking.unattributedByDate;
-    const limit = MAX_DISCOVERY_TASK_COUNT;
+    const limit = MAX_TASK_COUNT - Number(this.isListing);
     for (const sender of ranking.uncountedSenders.getFirstItems(limit)) {
       if (this.activeTasks.size < limit) {
         this.startSearch(sender);

@@ -1,6 +1,7 @@
 import type { InboxIndex } from './InboxIndex';
 import {
   getSortedGroupMessages,
+  isAttributed,
   type MessageRecord,
   type SenderRecord,
 } from './inboxRecords';
@@ -61,3 +62,11 @@ export const findMissingSearch = (
 export const hasAllDetails = (index: InboxIndex, source: CardSource): boolean =>
   findMissingHeaders(source.messages).length === 0 &&
   findMissingSearch(index, source) === null;
+
+/** The card waits for the scan to find or to count its sender. */
+export const needsDiscovery = (
+  index: InboxIndex,
+  source: CardSource,
+): boolean =>
+  (source.mode === 'solo' && !isAttributed(source.messages[0])) ||
+  findMissingSearch(index, source) !== null;

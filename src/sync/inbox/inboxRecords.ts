@@ -6,7 +6,7 @@ export const MIN_GROUP_SIZE = 2;
 export interface MessageRecord {
   readonly id: string;
   /** Orders the message in the random sample that discovers senders. */
-  readonly sampleRank: number;
+  sampleRank: number;
   threadId: string | null;
   /** From the header once `summary` is set; before that, from a search. */
   sender: SenderRecord | null;
