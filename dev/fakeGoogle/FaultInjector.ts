@@ -8,13 +8,14 @@ const OTHER_METHODS = ['userinfo', 'unsubscribe', 'token', 'revoke'] as const;
 export const faultSchema = z.strictObject({
   /**
    * A Google error or `connectionDropped` leaves the request unapplied.
-   * `latency` and `responseLost` apply it.
+   * `latency`, `responseLost` and `serverErrorAfterApply` apply it.
    */
   kind: z.enum([
     ...GOOGLE_ERROR_KINDS,
     'latency',
     'connectionDropped',
     'responseLost',
+    'serverErrorAfterApply',
   ]),
   /** Defaults to every Gmail method. */
   method: z.enum([...GMAIL_METHODS, ...OTHER_METHODS]).optional(),
@@ -88,6 +89,9 @@ export const applyWithFault = (
     case 'responseLost':
       applyRequest();
       return null;
+    case 'serverErrorAfterApply':
+      applyRequest();
+      return createErrorResponse('serverError');
     default:
       return createErrorResponse(fault.kind);
   }

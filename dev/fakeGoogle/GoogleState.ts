@@ -75,6 +75,8 @@ export class GoogleState {
   readonly faults = new FaultInjector();
   /** Every Gmail request, oldest first. */
   readonly requests: LoggedRequest[] = [];
+  /** Called after each Gmail request is applied, before its response is sent. */
+  onRequest?: (request: LoggedRequest) => void;
   /** Every request to a sender's unsubscribe site, oldest first. */
   readonly unsubscribeRequests: SiteRequest[] = [];
   readonly accounts = new Map<string, FakeAccount>();

@@ -5,10 +5,7 @@ import { createVirtualClock } from './virtualClock';
 const PREVIEW_URL = 'http://localhost:5173';
 const MAILBOX_PATH = `/control/accounts/${TEST_LOGINS.empty}`;
 
-const app = createDevelopmentApp({
-  clock: createVirtualClock(),
-  previewUrl: PREVIEW_URL,
-});
+const app = createDevelopmentApp({ clock: createVirtualClock() });
 
 const postJson = (path: string, body = {}) =>
   app.request(path, { method: 'POST', body: JSON.stringify(body) });
@@ -43,15 +40,6 @@ describe('control routes', () => {
       (await postJson('/control/faults', { kind: 'unknown' })).status,
     ).toBe(400);
   });
-});
-
-it.each([
-  ['preview.1', `${PREVIEW_URL}/sign-in-callback.html`],
-  ['phone', 'com.sweepcade.app:/oauth'],
-])('forwards a sign-in with state %s to %s', async (state, target) => {
-  const query = `?code=4%2Fabc&state=${state}`;
-  const response = await app.request(`/app-redirect${query}`);
-  expect(response.headers.get('location')).toBe(target + query);
 });
 
 it.each([

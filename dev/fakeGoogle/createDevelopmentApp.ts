@@ -12,9 +12,6 @@ import {
 } from './createFakeGoogle';
 import type { FakeGoogleOptions } from './GoogleState';
 
-const PREVIEW_STATE_PREFIX = 'preview.';
-const PHONE_REDIRECT_URL = 'com.sweepcade.app:/oauth';
-
 const createSeededGoogle = (options: FakeGoogleOptions): FakeGoogle => {
   const google = createFakeGoogle(options);
   for (const name of Object.keys(TEST_LOGINS) as TestLoginName[]) {
@@ -23,10 +20,8 @@ const createSeededGoogle = (options: FakeGoogleOptions): FakeGoogle => {
   return google;
 };
 
-/** Fake Google with the test logins, the control routes and the app redirect. */
-export const createDevelopmentApp = (
-  options: FakeGoogleOptions & { previewUrl: string },
-): NodeApp => {
+/** Fake Google with the test logins and the control routes. */
+export const createDevelopmentApp = (options: FakeGoogleOptions): NodeApp => {
   let google = createSeededGoogle(options);
   const resetGoogle = (): void => {
     google = createSeededGoogle(options);
@@ -37,13 +32,6 @@ export const createDevelopmentApp = (
     '/control',
     createControlRoutes(() => google, resetGoogle),
   );
-  // The server redirects to one app URL; this serves both the preview and a phone.
-  app.get('/app-redirect', context => {
-    const target = context.req.query('state')?.startsWith(PREVIEW_STATE_PREFIX)
-      ? `${options.previewUrl}/sign-in-callback.html`
-      : PHONE_REDIRECT_URL;
-    return context.redirect(target + new URL(context.req.url).search);
-  });
   app.all('*', context => google.app.fetch(context.req.raw, context.env));
   return app;
 };

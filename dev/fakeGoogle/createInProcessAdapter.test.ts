@@ -101,6 +101,15 @@ describe('faults', () => {
     expect(mailbox.getTrashIds()).toEqual(['first']);
   });
 
+  it('can change the mailbox and still respond with 500', async () => {
+    const { google, gmail, mailbox } = setUp();
+    google.faults.add({ kind: 'serverErrorAfterApply' });
+    await expect(gmail.post('/messages/first/trash')).rejects.toMatchObject({
+      status: 500,
+    });
+    expect(mailbox.getTrashIds()).toEqual(['first']);
+  });
+
   it('affects count requests after skipCount', async () => {
     const { google, getStatus } = setUp();
     google.faults.add({ kind: 'serverError', skipCount: 1, count: 2 });

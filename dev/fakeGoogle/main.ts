@@ -5,7 +5,6 @@ import { serveOnLoopback } from './serveOnLoopback';
 
 const environmentSchema = z.object({
   FAKE_GOOGLE_PORT: z.coerce.number().int().default(8090),
-  PREVIEW_URL: z.url().default('http://localhost:5173'),
   GOOGLE_CLIENT_ID: z.string(),
   GOOGLE_CLIENT_SECRET: z.string(),
 });
@@ -22,7 +21,6 @@ const app = createDevelopmentApp({
     id: environment.GOOGLE_CLIENT_ID,
     secret: environment.GOOGLE_CLIENT_SECRET,
   },
-  previewUrl: environment.PREVIEW_URL,
 });
 
 void serveOnLoopback(app, environment.FAKE_GOOGLE_PORT).then(({ url }) =>

@@ -80,7 +80,7 @@ export const serveGmailRequest = (
   if (fault && RATE_LIMIT_KINDS.includes(fault.kind)) {
     quota.rateLimitResponseCount += 1;
   }
-  state.requests.push({
+  const loggedRequest = {
     timeMs: state.clock.now(),
     method,
     email: grant?.email,
@@ -88,6 +88,8 @@ export const serveGmailRequest = (
     body: request.body,
     status: response?.status ?? null,
     quotaUnits: quota.spentUnits - initialSpentUnits,
-  });
+  };
+  state.requests.push(loggedRequest);
+  state.onRequest?.(loggedRequest);
   return { delayMs, response };
 };
