@@ -4,6 +4,7 @@ import { selectRecentAction } from '../../store/selectors/actionSelectors';
 import type { Action } from '../../types/action';
 import { getFailureKind, type FailureKind } from '../../types/failure';
 import type { KeyValueStorage } from '../../types/services';
+import { Mutex } from '../../utils/Mutex';
 import { sleep } from '../../utils/sleep';
 import type { AccountContext, ActionContext } from './ActionContext';
 import { getResumeDelayMs, isInterruption } from './failurePolicy';
@@ -11,7 +12,10 @@ import { performAction, revertEarlyArchive } from './performAction';
 import { resolveOverlap } from './resolveOverlap';
 import { reverseAction } from './reverseAction';
 import { settleAction } from './settleAction';
-import { VerificationScheduler } from './VerificationScheduler';
+import {
+  getVerificationPriority,
+  VerificationScheduler,
+} from './VerificationScheduler';
 
 export interface ProcessorDependencies extends AccountContext {
   storage: KeyValueStorage;
@@ -22,6 +26,7 @@ export interface ProcessorDependencies extends AccountContext {
 export class ActionProcessor {
   /** The ledgers of unsettled and failed actions. */
   readonly ledgerByActionId = new Map<string, ActionLedger>();
+  private readonly overlapMutex = new Mutex();
   private readonly schedulers: Record<
     'verification' | 'background',
     VerificationScheduler
@@ -114,7 +119,7 @@ export class ActionProcessor {
     for (const [otherId, ledger] of [...this.ledgerByActionId]) {
       const action = this.getAction(otherId);
       if (action && otherId !== context.action.id) {
-        await resolveOverlap(context, { action, ledger });
+        await resolveOverlap(context, { action, ledger }, this.overlapMutex);
       }
     }
   }
@@ -145,7 +150,10 @@ export class ActionProcessor {
         return this.schedulers[priority].runInTurn(action, signal, () =>
           request(
             gateway.createClient({
-              getPriority: () => priority,
+              getPriority: () =>
+                priority === 'background'
+                  ? priority
+                  : getVerificationPriority(action),
               signal,
               waitsOutRateLimit: true,
             }),

@@ -77,6 +77,13 @@ describe('a newer action on the card of a failed one', () => {
     expect(app.mailbox.getInboxIds()).toHaveLength(12);
   });
 
+  it('takes mail out of Trash that the failed request had moved', async () => {
+    const app = await failAction('serverErrorAfterApply');
+    app.google.faults.clear();
+    await completeAction(app, 'keep');
+    expect(app.mailbox.getInboxIds()).toHaveLength(12);
+  });
+
   it('is not overridden by Undo', async () => {
     const app = await failAction();
     app.google.faults.clear();

@@ -16,10 +16,10 @@ export const revertEarlyArchive = async (
     selectRecentAction(store.getState(), action.id)?.isArchivedEarly ||
     ledger.getIds('archivedEarly').length > 0;
   if (isArchivedEarly) {
-    const { restoredIds, unrestorableIds } = await restoreMessages(context, [
-      'archivedEarly',
-      'sent',
-    ]);
+    const { restoredIds, unrestorableIds } = await restoreMessages(
+      context,
+      ledger.getIds('archivedEarly', 'sent'),
+    );
     await ledger.setStatus(restoredIds, 'queued');
     await ledger.setStatus(unrestorableIds, 'skipped');
     updateAction(store, action.id, { isArchivedEarly: false });

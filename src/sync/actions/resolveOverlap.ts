@@ -1,7 +1,9 @@
 import type { ActionLedger } from '../../repositories/ActionLedger';
 import type { Action } from '../../types/action';
+import type { Mutex } from '../../utils/Mutex';
 import type { ActionContext } from './ActionContext';
 import { findIdsInLocation } from './mailboxLookups';
+import { restoreMessages } from './restoreMessages';
 import { updateActionCounts } from './updateAction';
 
 export interface OpenAction {
@@ -10,49 +12,45 @@ export interface OpenAction {
 }
 
 const transferMessages = async (
-  context: ActionContext,
-  older: OpenAction,
-  newer: OpenAction,
+  older: ActionContext,
+  ids: Set<string>,
 ): Promise<void> => {
-  const newerIds = new Set(newer.ledger.getOwnedIds());
-  const filterShared = (ids: string[]): string[] =>
-    ids.filter(id => newerIds.has(id));
-  if (filterShared(older.ledger.getOwnedIds()).length === 0) {
-    return;
-  }
-  await older.ledger.setStatus(
-    filterShared(older.ledger.getIds('queued')),
-    'skipped',
+  // A request that failed may still have been applied. The user decided again
+  // on a card that showed its messages in the inbox, so they return there.
+  const sentIds = older.ledger
+    .getIds('sent', 'moved')
+    .filter(id => ids.has(id));
+  const inboxIds = await findIdsInLocation(older, sentIds, 'inbox');
+  await restoreMessages(
+    older,
+    sentIds.filter(id => !inboxIds.has(id)),
   );
-
-  // A request that failed may still have been applied. The older action keeps
-  // the messages that did leave the inbox, so that they can be restored.
-  const inboxIds = await findIdsInLocation(
-    { ...context, ...older },
-    filterShared(older.ledger.getIds('sent', 'moved')),
-    'inbox',
-  );
-  await older.ledger.setStatus([...inboxIds], 'skipped');
-  await older.ledger.setStatus(
-    filterShared(older.ledger.getIds('sent')),
-    'moved',
-  );
-  updateActionCounts(context.store, older.action.id, older.ledger);
+  await older.ledger.setStatus([...ids], 'skipped');
+  updateActionCounts(older.store, older.action.id, older.ledger);
 };
 
 /**
  * The card of a failed action returns to the deck, so a newer action can hold
  * the same messages. They go to the newer one before either changes any mail.
+ * Both actions can be running, and `mutex` lets only one of them restore.
  */
 export const resolveOverlap = async (
   context: ActionContext,
   other: OpenAction,
+  mutex: Mutex,
 ): Promise<void> => {
   const [older, newer] =
     other.action.sequence < context.action.sequence
       ? [other, context]
       : [context, other];
-  if (older.action.failureCount > 0) {
-    await transferMessages(context, older, newer);
+  if (older.action.failureCount === 0) {
+    return;
+  }
+  const newerIds = new Set(newer.ledger.getOwnedIds());
+  const sharedIds = older.ledger.getOwnedIds().filter(id => newerIds.has(id));
+  if (sharedIds.length > 0) {
+    await mutex.runExclusive(() =>
+      transferMessages({ ...context, ...older }, new Set(sharedIds)),
+    );
   }
 };

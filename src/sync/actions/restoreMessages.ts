@@ -1,18 +1,16 @@
-import type { MessageStatus } from '../../repositories/ActionLedger';
 import type { ActionContext } from './ActionContext';
 import { unarchiveMessages, untrashMessages } from './labelChanges';
 import { findIdsInLocation } from './mailboxLookups';
 
 /**
- * Returns the action's messages with the given statuses to the inbox. It skips
- * those that somebody else has moved to Trash or Spam.
+ * Returns `ids`, which the action holds, to the inbox. It skips those that
+ * somebody else has moved to Trash or Spam.
  */
 export const restoreMessages = async (
   context: ActionContext,
-  statuses: MessageStatus[],
+  ids: string[],
 ): Promise<{ restoredIds: string[]; unrestorableIds: string[] }> => {
   const { action, ledger, mailApi, cache } = context;
-  const ids = ledger.getIds(...statuses);
   const unverifiedIds = new Set(ledger.getIds('archivedEarly'));
   const isTrashedByAction = (id: string): boolean =>
     action.destination === 'trash' && !unverifiedIds.has(id);

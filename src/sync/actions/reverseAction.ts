@@ -7,11 +7,10 @@ import { removeSenderFilter } from './senderFilter';
 export const reverseAction = async (context: ActionContext): Promise<void> => {
   const { ledger } = context;
   await removeKeptRecords(context);
-  const { restoredIds, unrestorableIds } = await restoreMessages(context, [
-    'archivedEarly',
-    'sent',
-    'moved',
-  ]);
+  const { restoredIds, unrestorableIds } = await restoreMessages(
+    context,
+    ledger.getIds('archivedEarly', 'sent', 'moved'),
+  );
   await ledger.setStatus(restoredIds, 'restored');
   await ledger.setStatus(unrestorableIds, 'unrestorable');
   await removeSenderFilter(context);
