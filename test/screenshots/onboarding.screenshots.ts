@@ -2,8 +2,9 @@ import { test } from '../browser/fixtures';
 
 const BOTH_SIZES = { hasSmallVariant: true };
 
-test('onboarding panes', async ({ app }) => {
+test('onboarding panes', async ({ app, page }) => {
   await app.open();
+  await page.getByText('No ads').waitFor();
   await app.capture('onboarding-privacy', BOTH_SIZES);
   await app.pressButton('Next');
   await app.capture('onboarding-moves', BOTH_SIZES);
@@ -21,8 +22,9 @@ test('cancelled sign-in', async ({ app }) => {
   await app.capture('onboarding-access-denied', BOTH_SIZES);
 });
 
-test('unreadable storage at start-up', async ({ app }) => {
+test('unreadable storage at start-up', async ({ app, page }) => {
   await app.open();
   await app.failStorageReads();
+  await page.getByText('Can’t load').waitFor();
   await app.capture('startup-failed');
 });

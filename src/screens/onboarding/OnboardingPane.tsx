@@ -22,7 +22,6 @@ export const OnboardingPane = ({
   return (
     <ScrollView
       alwaysBounceVertical={false}
-      style={StyleSheet.absoluteFill}
       contentContainerStyle={styles.content}
     >
       {illustration}

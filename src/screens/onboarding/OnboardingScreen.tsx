@@ -61,7 +61,11 @@ export const OnboardingScreen = (): ReactElement => {
         onScroll={event => handleScroll(event.nativeEvent.contentOffset.x)}
       >
         {PANES.map((Pane, index) => (
-          <View key={index} aria-hidden={index !== paneIndex} style={{ width }}>
+          <View
+            key={index}
+            aria-hidden={index !== paneIndex}
+            style={[styles.pane, { width }]}
+          >
             <Pane />
           </View>
         ))}
@@ -95,6 +99,7 @@ export const OnboardingScreen = (): ReactElement => {
 const styles = StyleSheet.create({
   header: { alignItems: 'center', paddingVertical: spacing.lg },
   compactHeader: { paddingVertical: spacing.sm },
+  pane: { height: '100%' },
   footer: {
     gap: spacing.xl,
     paddingHorizontal: spacing.lg,
