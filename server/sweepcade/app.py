@@ -3,7 +3,7 @@
 from typing import Any
 
 from apiflask import APIFlask
-from flask import Response
+from flask import Response, abort, request
 from flask.json.provider import DefaultJSONProvider
 from pydantic_core import from_json
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -12,9 +12,8 @@ from sweepcade.api import create_api
 from sweepcade.dependencies import register_dependencies
 from sweepcade.errors import register_error_handlers
 from sweepcade.rate_limits import register_rate_limits
+from sweepcade.schemas import MAX_BODY_BYTES
 from sweepcade.settings import WebSettings
-
-MAX_BODY_BYTES = 16 * 1024
 
 
 class StrictJSONProvider(DefaultJSONProvider):
@@ -26,7 +25,7 @@ class StrictJSONProvider(DefaultJSONProvider):
 
 def create_app(settings: WebSettings) -> APIFlask:
     app = create_api()
-    app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
+    app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES + 1
     app.json = StrictJSONProvider(app)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0
@@ -35,7 +34,14 @@ def create_app(settings: WebSettings) -> APIFlask:
     register_dependencies(app, settings)
     register_error_handlers(app)
     register_rate_limits(app, settings)
+    app.before_request(reject_oversized_body)
     return app
+
+
+def reject_oversized_body() -> None:
+    """Flask silently truncates a chunked body at MAX_CONTENT_LENGTH; the extra byte reveals it."""
+    if len(request.get_data()) > MAX_BODY_BYTES:
+        abort(413)
 
 
 def add_security_headers(response: Response) -> Response:

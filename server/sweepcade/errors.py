@@ -6,7 +6,7 @@ from apiflask import APIFlask, HTTPError
 from flask import Response, make_response
 from sqlalchemy import exc
 
-from sweepcade.schemas import ErrorCode, ErrorResponse
+from sweepcade.schemas import MAX_BODY_BYTES, ErrorCode, ErrorResponse
 
 logger = logging.getLogger(__name__)
 
@@ -25,15 +25,11 @@ ERROR_CODES_BY_STATUS: dict[int, ErrorCode] = {
 
 MAX_REPORTED_FIELD_COUNT = 5
 
-# OpenAPI responses, by the feature of a route that causes them.
+# Messages by status, for both the response and its OpenAPI description.
 RATE_LIMIT_ERRORS = {429: "The client exceeded its rate limit"}
 DATABASE_ERRORS = {503: "The database is unavailable"}
-POST_ERRORS = {
-    400: "The body is not JSON",
-    413: "The body is too large",
-    **RATE_LIMIT_ERRORS,
-    **DATABASE_ERRORS,
-}
+BODY_ERRORS = {400: "The body is not valid JSON", 413: f"The body exceeds {MAX_BODY_BYTES} bytes"}
+POST_ERRORS = BODY_ERRORS | RATE_LIMIT_ERRORS | DATABASE_ERRORS
 
 
 def describe_errors(*error_classes: type[HTTPError]) -> dict[int, str]:
@@ -48,16 +44,17 @@ def register_error_handlers(app: APIFlask) -> None:
 
 
 def render_error(error: HTTPError) -> Response:
+    message = POST_ERRORS.get(error.status_code, str(error.message))
     body = ErrorResponse(
         code=ERROR_CODES_BY_STATUS.get(error.status_code, "invalid_request"),
-        message=describe_invalid_fields(error.detail) or str(error.message),
+        message=describe_invalid_fields(error.detail) or message,
     )
     return make_response(body.model_dump(), error.status_code, error.headers)
 
 
 def render_database_error(error: Exception) -> Response:
     logger.error("The database is unavailable: %s", error)
-    return render_error(HTTPError(503, DATABASE_ERRORS[503]))
+    return render_error(HTTPError(503))
 
 
 def describe_invalid_fields(messages_by_location: dict[str, dict[str, list[str]]]) -> str:

@@ -1,4 +1,4 @@
-"""The tables. They hold dates, not times, so that no row can be matched to a log line."""
+"""The tables. They hold no address, no account id, and dates without a time of day."""
 
 from datetime import date
 

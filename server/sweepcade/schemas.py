@@ -5,6 +5,8 @@ from typing import Literal
 from pydantic import BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
 
+MAX_BODY_BYTES = 16 * 1024
+
 ErrorCode = Literal[
     "invalid_request",
     "unauthorized",

@@ -1,6 +1,6 @@
 import pytest
 
-from sweepcade.app import MAX_BODY_BYTES
+from sweepcade.schemas import MAX_BODY_BYTES
 
 POST_PATHS = ["/auth/google/exchange", "/auth/google/refresh", "/auth/revoke", "/usage", "/crash"]
 
@@ -35,6 +35,23 @@ def test_malformed_body_is_rejected(client, data):
 @pytest.mark.parametrize("path", POST_PATHS)
 def test_oversized_body_is_rejected(client, path):
     assert_error(client.post(path, data=b" " * (MAX_BODY_BYTES + 1)), 413, "payload_too_large")
+
+
+def test_oversized_chunked_body_is_rejected(client):
+    response = client.post(
+        "/auth/revoke",
+        data=b'{"refreshHandle": "unknown"}'.ljust(2 * MAX_BODY_BYTES),
+        headers={"Transfer-Encoding": "chunked"},
+        environ_overrides={"wsgi.input_terminated": True},
+    )
+
+    assert_error(response, 413, "payload_too_large")
+
+
+def test_body_at_the_limit_is_accepted(client):
+    data = b'{"refreshHandle": "unknown"}'.ljust(MAX_BODY_BYTES)
+
+    assert client.post("/auth/revoke", data=data).status_code == 204
 
 
 @pytest.mark.parametrize("path", POST_PATHS)

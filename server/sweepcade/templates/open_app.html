@@ -15,6 +15,7 @@
         color: #f5f2ff;
         font: 17px/1.5 system-ui, sans-serif;
         text-align: center;
+        text-wrap: balance;
       }
       main {
         max-width: 22rem;
