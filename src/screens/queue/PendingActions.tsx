@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionRow } from '../../components/actions/ActionRow';
+import { EarlyArchiveToggle } from '../../components/settings/EarlyArchiveToggle';
 import { BodyText } from '../../components/ui/BodyText';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -41,6 +42,7 @@ export const PendingActions = (): ReactElement => {
         <BodyText size={13} color={colors.textLowEmphasis}>
           {t('queue.explanation')}
         </BodyText>
+        <EarlyArchiveToggle />
         {actions.slice(0, MAX_ROW_COUNT).map(action => (
           <ActionRow key={action.id} action={action} />
         ))}

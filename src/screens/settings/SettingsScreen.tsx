@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EarlyArchiveToggle } from '../../components/settings/EarlyArchiveToggle';
 import { PrivacyToggles } from '../../components/settings/PrivacyToggles';
 import { ToggleRow } from '../../components/ui/ToggleRow';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
@@ -7,7 +8,6 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useDependencies } from '../../hooks/useDependencies';
 import { selectSettings } from '../../store/selectors/settingsSelectors';
 import { settingsChanged } from '../../store/slices/settingsSlice';
-import { colors } from '../../theme/tokens';
 import { AccountLinks } from './AccountLinks';
 import { ReminderSettings } from './ReminderSettings';
 import { ResetGameRow } from './ResetGameRow';
@@ -37,16 +37,7 @@ export const SettingsScreen = (): ReactElement => {
             dispatch(settingsChanged({ isHapticsEnabled }))
           }
         />
-        <ToggleRow
-          icon="fast-forward"
-          iconColor={colors.archive}
-          title={t('settings.earlyArchive.title')}
-          subtitle={t('settings.earlyArchive.subtitle')}
-          isOn={settings.earlyArchive === 'on'}
-          onChange={isOn =>
-            dispatch(settingsChanged({ earlyArchive: isOn ? 'on' : 'off' }))
-          }
-        />
+        <EarlyArchiveToggle />
       </SettingsSection>
       <SettingsSection title={t('settings.section.privacy')}>
         <PrivacyToggles />
