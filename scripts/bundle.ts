@@ -39,6 +39,7 @@ const buildBundle = (platform: 'android' | 'ios'): void => {
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
+    `--assets-dest=build/${platform}-assets`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);
