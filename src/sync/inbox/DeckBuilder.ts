@@ -21,12 +21,6 @@ export const DECK_SIZE = 3;
 /** The first BULK card is the largest of at least this many senders. */
 const MIN_COUNTED_SENDER_COUNT = 6;
 
-/** Removes from `card` the messages that `source` no longer holds. */
-const trimCard = (card: Card, source: CardSource): Card => {
-  const messageIds = source.messages.map(({ id }) => id);
-  return card.mode === 'bulk' ? { ...card, messageIds, previews: [] } : card;
-};
-
 /**
  * Chooses the next cards from the ranking. The top card is a snapshot: scan
  * results neither replace nor change it, and it only loses mail that is gone.
@@ -138,8 +132,9 @@ export class DeckBuilder {
     }
     if (source.mode === 'solo') {
       const [message] = source.messages;
-      const isInScan = message.listIndex !== null || source.sender !== null;
-      return isUnreviewed(message) && isInScan ? source : null;
+      // Beyond the listed pages, only a search for its sender can confirm it.
+      const canConfirm = message.listIndex !== null || source.sender !== null;
+      return isUnreviewed(message) && canConfirm ? source : null;
     }
     if (source.messages.every(isGroupable)) {
       return source;
@@ -157,9 +152,19 @@ export class DeckBuilder {
     if (source.key !== this.top?.source.key) {
       return hasAllDetails(this.index, source) ? this.buildCard(source) : null;
     }
-    return source === this.top.source
-      ? this.top.card
-      : this.buildCard(source) ?? trimCard(this.top.card, source);
+    const { card } = this.top;
+    if (card.mode === 'bulk') {
+      const messageIds = source.messages.map(({ id }) => id);
+      return source === this.top.source
+        ? card
+        : this.buildCard(source) ?? { ...card, messageIds, previews: [] };
+    }
+    const threadSiblingCount = this.index.countThreadSiblings(
+      this.index.getOrCreateMessage(card.key),
+    );
+    return threadSiblingCount < card.threadSiblingCount
+      ? { ...card, threadSiblingCount }
+      : card;
   }
 
   private buildCard(source: CardSource): Card | null {

@@ -116,9 +116,19 @@ export class InboxIndex {
     const message = this.getOrCreateMessage(id);
     const sender = fromAddress ? this.getOrCreateSender(fromAddress) : null;
     if (sender && sender !== message.sender) {
+      message.sender?.lookAlikes.add(sender);
       this.expireOutdatedCount(sender);
     }
-    this.updateMessage(message, { summary, sender, threadId });
+    this.updateMessage(message, {
+      // The copy shares its id and address strings with the records.
+      summary: {
+        ...summary,
+        id: message.id,
+        fromAddress: sender?.address ?? null,
+      },
+      sender,
+      threadId,
+    });
   }
 
   /** A sender that was counted before the latest list may have more mail. */

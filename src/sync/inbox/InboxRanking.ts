@@ -7,6 +7,9 @@ import {
 } from './inboxRecords';
 import { RankedSet, type Rank } from './RankedSet';
 
+/** A sender with more goes last: its count is unreliable and slow to correct. */
+const MAX_LOOK_ALIKE_COUNT = 5;
+
 const setMembership = <Item>(
   items: Set<Item>,
   item: Item,
@@ -82,7 +85,9 @@ export class InboxRanking {
   rankSender(sender: SenderRecord): void {
     const { address, groupMessages, isCounted, unreviewedCount } = sender;
     // Without a search, the count is known only when the scan ends.
-    const isDeferred = !isCounted && sender.searchQuery === null;
+    const isDeferred =
+      (!isCounted && sender.searchQuery === null) ||
+      sender.lookAlikes.size > MAX_LOOK_ALIKE_COUNT;
     const rank: Rank = [Number(isDeferred), -groupMessages.size, address];
     const bulkCount = isBulkSender(sender) ? groupMessages.size : 0;
     this.bulkSenders.setRank(sender, bulkCount > 0 ? rank : null);

@@ -56,7 +56,14 @@ export const findMissingSearch = (
       message.listIndex === null &&
       message.revision < finishedListRevision,
   );
-  return !isCountKnown || hasUnconfirmedMail ? sender : null;
+  if (!isCountKnown || hasUnconfirmedMail) {
+    return sender;
+  }
+  // The search for a look-alike takes its mail out of this card's count.
+  const lookAlikes = mode === 'bulk' ? [...sender.lookAlikes] : [];
+  return (
+    lookAlikes.find(other => !other.isCounted && other.searchQuery) ?? null
+  );
 };
 
 export const hasAllDetails = (index: InboxIndex, source: CardSource): boolean =>

@@ -30,6 +30,8 @@ export interface SenderRecord {
   readonly address: string;
   /** Null when the address cannot be put into a query safely. */
   readonly searchQuery: string | null;
+  /** Other senders whose mail `searchQuery` has found. */
+  readonly lookAlikes: Set<SenderRecord>;
   readonly messages: Set<MessageRecord>;
   /** The unreviewed, unstarred messages: what a BULK card holds. */
   readonly groupMessages: Set<MessageRecord>;
@@ -67,6 +69,7 @@ export const createMessageRecord = (
 export const createSenderRecord = (address: string): SenderRecord => ({
   address,
   searchQuery: buildSenderQuery(address),
+  lookAlikes: new Set(),
   messages: new Set(),
   groupMessages: new Set(),
   sortedGroupMessages: null,

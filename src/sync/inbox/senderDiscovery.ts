@@ -39,7 +39,7 @@ const attributeResults = (
   sender: SenderRecord,
   results: MessageRecord[],
 ): void => {
-  const lookAlikes = new Set<SenderRecord>();
+  const { lookAlikes } = sender;
   for (const { sender: owner, summary } of results) {
     if (owner && owner !== sender) {
       if (summary || owner.address.includes(sender.address)) {
