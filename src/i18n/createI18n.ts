@@ -15,6 +15,6 @@ export const createI18n = (): i18n => {
     // Strings are rendered as native text, never as HTML.
     interpolation: { escapeValue: false },
   });
-  instance.init();
+  void instance.init();
   return instance;
 };

@@ -16,7 +16,7 @@ export const colors = {
   points: '#FFD84D',
   titleShadow: '#C2306A',
   onAccent: '#0B0820',
-  disabled: '#6F6F6F',
+  disabled: '#858585',
   scrim: '#04020FCC',
 } as const;
 

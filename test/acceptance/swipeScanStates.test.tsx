@@ -138,9 +138,7 @@ describe('with a filter that matches nothing', () => {
   test('the deck names the filter and is not inbox zero', async () => {
     await renderEmptyFilter();
 
-    expect(
-      screen.getByText('Nothing left to sort in “Social”.'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('No cards left in “Social”.')).toBeOnTheScreen();
     expect(queryInboxZero()).toBeNull();
   });
 

@@ -30,12 +30,27 @@ test('SOLO card, drags and undo card', async ({ app, page }) => {
   await app.capture('swipe-undo-card', { ...BOTH_SIZES, delayMs: 300 });
 });
 
-test('large inbox with a scan and a pending action', async ({ app, page }) => {
+test('scan of a large inbox', async ({ app }) => {
   await app.signIn(TEST_LOGINS.large);
   await app.getTopCard().waitFor();
   await app.capture('swipe-scan-progress', BOTH_SIZES);
+});
+
+test('pending action', async ({ app, google, page }) => {
+  const email = 'two-senders@example.com';
+  await google.addAccount({
+    email,
+    messages: [
+      { from: 'Job Alerts <alerts@jobs.example>', count: 220 },
+      {
+        from: 'FitClub <hello@fitclub.example>',
+        subject: 'Your week in workouts',
+        count: 9,
+      },
+    ],
+  });
+  await app.signIn(email);
   await app.pressButton('Archive all');
-  await app.pressButton('Check each email first');
   await page.getByText('keep the app open').waitFor();
   await app.capture('swipe-queue-progress', BOTH_SIZES);
 });

@@ -7,9 +7,9 @@ import { colors, spacing } from '../../theme/tokens';
 import type { SenderGroup } from '../../types/deck';
 import { formatShortRelativeDate } from '../../utils/formatDate';
 import { BodyText } from '../ui/BodyText';
-import { Chip } from '../ui/Chip';
-import { Icon } from '../ui/Icon';
+import { BulkCardChips } from './BulkCardChips';
 import { BulkCardHero } from './BulkCardHero';
+import { BulkCardNote } from './BulkCardNote';
 import { CardFooter } from './CardFooter';
 import { CardFrame } from './CardFrame';
 import {
@@ -17,13 +17,7 @@ import {
   PREVIEW_ROW_HEIGHT,
   type CardLayout,
 } from './cardLayout';
-import {
-  describeDateRange,
-  describeExcludedMail,
-  getSenderName,
-} from './cardText';
-
-const MAX_DATE_RANGE_LENGTH = 21;
+import { getSenderName } from './cardText';
 
 interface BulkCardProps {
   group: SenderGroup;
@@ -34,11 +28,10 @@ export const BulkCard = memo(
   ({ group, layout }: BulkCardProps): ReactElement => {
     const { t } = useTranslation();
     const nowMs = useDependencies().clock.now();
-    const { previewCount, spriteScale } = fitBulkContent(
+    const { previewCount, spriteScale, hasChips } = fitBulkContent(
       layout,
       group.previews.length,
     );
-    const excludedMail = describeExcludedMail(group, t);
     const previewStyle = {
       height: PREVIEW_ROW_HEIGHT * layout.fontScale,
       borderTopColor: useColorFilter()(colors.border),
@@ -63,25 +56,8 @@ export const BulkCard = memo(
         >
           {group.fromAddress}
         </BodyText>
-        <View
-          style={[styles.chips, previewCount > 0 && styles.chipsAbovePreviews]}
-        >
-          <Chip
-            icon={layout.isNarrow ? undefined : 'calendar-range'}
-            label={describeDateRange(group, nowMs, t, MAX_DATE_RANGE_LENGTH)}
-          />
-          {group.unsubscribeMethods.length > 0 && (
-            <Chip
-              icon={layout.isNarrow ? undefined : 'email-off-outline'}
-              color={colors.unsubscribe}
-              label={t(
-                layout.isNarrow
-                  ? 'common.action.unsubscribe'
-                  : 'swipe.card.canUnsubscribe',
-              )}
-            />
-          )}
-        </View>
+        {hasChips && <BulkCardChips group={group} isNarrow={layout.isNarrow} />}
+        {previewCount > 0 && <View style={styles.spacer} />}
         {group.previews.slice(0, previewCount).map(({ id, subject, date }) => (
           <View key={id} style={[styles.preview, previewStyle]}>
             <BodyText align="left" numberOfLines={1} style={styles.fill}>
@@ -93,23 +69,7 @@ export const BulkCard = memo(
           </View>
         ))}
         <CardFooter layout={layout}>
-          {excludedMail !== null && (
-            <>
-              {group.starredCount > 0 ? (
-                <Icon name="star" size={18} color={colors.points} />
-              ) : (
-                <Icon name="check-bold" size={16} color={colors.keep} />
-              )}
-              <BodyText
-                size={13}
-                color={colors.textMediumEmphasis}
-                numberOfLines={1}
-                style={styles.fill}
-              >
-                {excludedMail}
-              </BodyText>
-            </>
-          )}
+          <BulkCardNote group={group} />
         </CardFooter>
       </CardFrame>
     );
@@ -118,8 +78,7 @@ export const BulkCard = memo(
 
 const styles = StyleSheet.create({
   name: { marginTop: spacing.sm },
-  chips: { flexDirection: 'row', gap: spacing.xs, marginTop: spacing.sm },
-  chipsAbovePreviews: { marginBottom: spacing.sm },
+  spacer: { height: spacing.sm },
   preview: {
     flexDirection: 'row',
     alignItems: 'center',

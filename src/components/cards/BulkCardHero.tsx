@@ -12,9 +12,20 @@ import { Glow } from '../ui/Glow';
 import { PixelText } from '../ui/PixelText';
 import { SenderSprite } from '../ui/SenderSprite';
 
-const GLOW_SIZE_IN_PIXELS = 28;
-const MIN_LARGE_SPRITE_SCALE = 6;
+const GLOW_SIZE = 300;
+const MIN_MEDIUM_SPRITE_SCALE = 5;
+const MIN_LARGE_SPRITE_SCALE = 7;
 const MAX_LARGE_COUNT_LENGTH = 3;
+
+const getCountSize = (count: string, spriteScale: number): 16 | 24 | 32 => {
+  if (
+    spriteScale >= MIN_LARGE_SPRITE_SCALE &&
+    count.length <= MAX_LARGE_COUNT_LENGTH
+  ) {
+    return 32;
+  }
+  return spriteScale >= MIN_MEDIUM_SPRITE_SCALE ? 24 : 16;
+};
 
 interface BulkCardHeroProps {
   group: SenderGroup;
@@ -29,8 +40,7 @@ export const BulkCardHero = ({
   const backgroundColor = useColorFilter()(colors.background);
   const isFiltered = useAppSelector(selectInboxQuery) !== 'everything';
   const count = formatNumber(group.messageIds.length);
-  const isLarge = spriteScale >= MIN_LARGE_SPRITE_SCALE;
-  const largeCountSize = count.length <= MAX_LARGE_COUNT_LENGTH ? 32 : 24;
+
   return (
     <View
       style={[
@@ -39,14 +49,14 @@ export const BulkCardHero = ({
       ]}
     >
       <View style={styles.sprite}>
-        <Glow size={spriteScale * GLOW_SIZE_IN_PIXELS} />
+        <Glow size={GLOW_SIZE} />
         <View>
           <SenderSprite address={group.fromAddress} scale={spriteScale} />
         </View>
       </View>
       <View style={styles.count}>
         <PixelText
-          size={isLarge ? largeCountSize : 16}
+          size={getCountSize(count, spriteScale)}
           allowFontScaling={false}
         >
           {count}

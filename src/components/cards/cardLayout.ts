@@ -1,4 +1,4 @@
-import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 
 const MAX_FONT_SCALE = 1.5;
 /** The height that a card's essential text needs at font scale 1. */
@@ -7,7 +7,10 @@ const MIN_REGULAR_HEIGHT = 290;
 const MIN_REGULAR_WIDTH = 340;
 
 const IDENTITY_TEXT_HEIGHT = 74;
-const BULK_CHROME_HEIGHT = 44 + MIN_TOUCH_SIZE;
+/** Borders, padding, gaps and the footer. */
+const BULK_FIXED_HEIGHT = 88;
+const CHIP_ROW_HEIGHT = 36;
+const MIN_HERO_HEIGHT_WITH_CHIPS = 38;
 const MIN_HERO_HEIGHT_WITH_PREVIEWS = 104;
 const SPRITE_HEIGHT_WITH_MARGIN = 12.5;
 const MAX_SPRITE_SCALE = 10;
@@ -48,14 +51,17 @@ export const calculateCardLayout = (
   };
 };
 
-/** A BULK card that lacks height drops subject rows, then shrinks its sprite. */
+/**
+ * A BULK card that lacks height drops subject rows, then shrinks its sprite,
+ * then drops its chips.
+ */
 export const fitBulkContent = (
   { height, fontScale, isNarrow }: CardLayout,
   availablePreviewCount: number,
-): { previewCount: number; spriteScale: number } => {
+): { previewCount: number; spriteScale: number; hasChips: boolean } => {
   const rowHeight = PREVIEW_ROW_HEIGHT * fontScale;
   const freeHeight =
-    height - BULK_CHROME_HEIGHT - IDENTITY_TEXT_HEIGHT * fontScale;
+    height - BULK_FIXED_HEIGHT - IDENTITY_TEXT_HEIGHT * fontScale;
   const previewCount = clamp(
     Math.floor(
       (freeHeight - MIN_HERO_HEIGHT_WITH_PREVIEWS * fontScale) / rowHeight,
@@ -63,11 +69,13 @@ export const fitBulkContent = (
     0,
     availablePreviewCount,
   );
-  const heroHeight = freeHeight - previewCount * rowHeight;
+  const hasChips = freeHeight >= MIN_HERO_HEIGHT_WITH_CHIPS;
+  const heroHeight =
+    freeHeight - previewCount * rowHeight + (hasChips ? 0 : CHIP_ROW_HEIGHT);
   const spriteScale = clamp(
     Math.floor(heroHeight / SPRITE_HEIGHT_WITH_MARGIN),
     2,
     isNarrow ? MAX_SPRITE_SCALE - 2 : MAX_SPRITE_SCALE,
   );
-  return { previewCount, spriteScale };
+  return { previewCount, spriteScale, hasChips };
 };

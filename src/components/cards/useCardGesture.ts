@@ -63,6 +63,9 @@ export const useCardGesture = ({
       const type = isReleased ? getReleasedSwipe(event, cardWidth) : null;
       // The delay keeps the next card at full size until it is the top card.
       dragProgress.set(withDelay(EXIT_DURATION_MS, withTiming(0)));
+      if (type !== null && !isPastThreshold.get()) {
+        scheduleOnRN(playHaptic, 'tick');
+      }
       isPastThreshold.set(false);
       if (type === null) {
         animateReturn();

@@ -28,7 +28,8 @@ export const PixelText = ({
   const pixelSize = size / GLYPH_GRID_SIZE;
   const textStyle: TextStyle = {
     fontSize: size,
-    lineHeight: Math.round(size * 1.4),
+    // An even height centres the glyphs on whole points.
+    lineHeight: 2 * Math.round(size * 0.7),
     color: filterColor(color),
     textAlign: align,
   };

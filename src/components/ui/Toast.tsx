@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeInUp } from 'react-native-reanimated';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
@@ -43,55 +43,62 @@ export const Toast = ({
     onDismiss,
     actions.length > 0 ? DURATION_WITH_ACTIONS_MS : DURATION_MS,
   );
+
+  const hasButtonRow = actions.length > 1;
+  const buttons = actions.map(({ label, onPress }) => (
+    <SmallButton
+      key={label}
+      variant={hasButtonRow ? 'outline' : 'text'}
+      color={colors.points}
+      label={label}
+      onPress={() => {
+        onDismiss();
+        onPress();
+      }}
+    />
+  ));
   return (
     <Animated.View entering={isMotionReduced ? FadeIn : FadeInUp}>
       <Panel isElevated borderColor={color} style={styles.toast}>
-        <Icon name={icon} color={color} />
-        <BodyText
-          accessibilityRole="alert"
-          isBold
-          size={13}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          style={styles.message}
-        >
-          {message}
-        </BodyText>
-        {actions.map(({ label, onPress }) => (
-          <SmallButton
-            key={label}
-            variant="text"
-            color={colors.points}
-            label={label}
-            onPress={() => {
-              onDismiss();
-              onPress();
-            }}
+        <View style={styles.messageRow}>
+          <Icon name={icon} color={color} />
+          <BodyText
+            accessibilityRole="alert"
+            isBold
+            size={13}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.message}
+          >
+            {message}
+          </BodyText>
+          {!hasButtonRow && buttons}
+          <IconButton
+            icon="close"
+            size={18}
+            color={colors.textLowEmphasis}
+            accessibilityLabel={t('common.dismiss')}
+            onPress={onDismiss}
           />
-        ))}
-        <IconButton
-          icon="close"
-          size={18}
-          color={colors.textLowEmphasis}
-          accessibilityLabel={t('common.dismiss')}
-          onPress={onDismiss}
-        />
+        </View>
+        {hasButtonRow && <View style={styles.buttonRow}>{buttons}</View>}
       </Panel>
     </Animated.View>
   );
 };
 
 const styles = StyleSheet.create({
-  toast: {
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: spacing.xs,
-    paddingRight: 0,
-  },
+  toast: { paddingVertical: spacing.xs, paddingRight: 0 },
+  messageRow: { flexDirection: 'row', alignItems: 'center' },
   message: {
     flex: 1,
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
     paddingVertical: spacing.xs,
+  },
+  buttonRow: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    paddingRight: spacing.md,
   },
 });

@@ -17,6 +17,7 @@ export const swipe = {
     keptStay_one: '1 kept stays put',
     keptStay_other: '{{count, number}} kept stay put',
     starredOrKeptStay: '{{count, number}} starred or kept stay put',
+    worth: 'Worth {{points}} points',
     attachment: 'Attachment',
     starred: 'Starred',
     threadSiblings_one: '1 more in this conversation',
@@ -60,7 +61,7 @@ export const swipe = {
   banner: {
     offline: {
       title: 'You’re offline',
-      message: 'Swiping resumes when you’re back online.',
+      message: 'Swiping resumes once you’re online.',
     },
     serverUnreachable: {
       title: 'Can’t reach the server',
@@ -106,14 +107,14 @@ export const swipe = {
     },
     filterEmpty: {
       title: 'Stage clear',
-      message: 'Nothing left to sort in “{{filter}}”.',
+      message: 'No cards left in “{{filter}}”.',
       action: 'Show everything',
     },
   },
   scanning: {
     label: 'Scanning your inbox',
     offer: {
-      bulk: 'Still looking for senders with several emails.',
+      bulk: 'Still looking for big senders.',
       solo: 'Still looking for one-off emails.',
     },
     switchMode: 'Play {{mode}} instead',

@@ -40,7 +40,7 @@ export const InboxZero = ({ level }: InboxZeroProps): ReactElement => {
         <Mascot level={level} scale={isCompact ? 4 : 8} isHopping />
         <PixelText
           accessibilityRole="header"
-          size={isCompact ? 24 : 32}
+          size={isCompact ? 16 : 32}
           color={colors.keep}
           shadowColor={TITLE_SHADOW_COLOR}
           align="center"
@@ -71,11 +71,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xl,
   },
-  compactContent: { gap: spacing.md, paddingTop: spacing.md },
+  compactContent: { gap: spacing.sm, paddingTop: spacing.md },
   celebration: {
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
   },
-  compactCelebration: { flexDirection: 'row' },
+  compactCelebration: { gap: spacing.sm },
 });
