@@ -10,6 +10,7 @@ import {
 } from '../../../test/queueHelpers';
 import { selectActiveAccount } from '../../store/selectors/accountSelectors';
 import { selectPoints } from '../../store/selectors/gameSelectors';
+import { archiveAllButNewest } from '../../usecases/archiveAllButNewest';
 import { retryAction } from '../../usecases/retryAction';
 
 const failAction = async (kind = 'tooManyRequests') => {
@@ -75,6 +76,14 @@ describe('a newer action on the card of a failed one', () => {
     await completeAction(app, 'keep');
     await completeRetry(app);
     expect(app.mailbox.getInboxIds()).toHaveLength(12);
+  });
+
+  it('protects the newest message that it kept from Retry', async () => {
+    const app = await failAction();
+    app.google.faults.clear();
+    await app.store.dispatch(archiveAllButNewest(getTopCard(app)));
+    await completeRetry(app);
+    expect(app.mailbox.getInboxIds()).toHaveLength(1);
   });
 
   it('takes mail out of Trash that the failed request had moved', async () => {

@@ -46,7 +46,10 @@ export const resolveOverlap = async (
   if (older.action.failureCount === 0) {
     return;
   }
-  const newerIds = new Set(newer.ledger.getOwnedIds());
+  const newerIds = new Set([
+    ...newer.ledger.getOwnedIds(),
+    newer.action.keptMessageId,
+  ]);
   const sharedIds = older.ledger.getOwnedIds().filter(id => newerIds.has(id));
   if (sharedIds.length > 0) {
     await mutex.runExclusive(() =>
