@@ -1,14 +1,21 @@
 import { AppError } from '../types/failure';
-import type { KeyValueStorage } from '../types/services';
+import type { Clock, KeyValueStorage } from '../types/services';
+
+/** A read that hangs must fail, so that Retry can start a new one. */
+const READ_TIMEOUT_MS = 20_000;
 
 /** Turns failures into AppError, and reports the result of each write. */
 export const createMonitoredStorage = (
   storage: KeyValueStorage,
+  clock: Clock,
   onWriteSettled: (hasFailed: boolean) => void,
 ): KeyValueStorage => {
   const monitorRead = <Result>(read: Promise<Result>): Promise<Result> =>
-    read.catch(() => {
-      throw new AppError('storage', 'Storage read failed');
+    new Promise((resolve, reject) => {
+      const rejectRead = (): void =>
+        reject(new AppError('storage', 'Storage read failed or timed out'));
+      const cancelTimeout = clock.setTimer(rejectRead, READ_TIMEOUT_MS);
+      void read.then(resolve, rejectRead).then(cancelTimeout);
     });
 
   const monitorWrite = (write: Promise<void>): Promise<void> =>

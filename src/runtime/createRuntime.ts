@@ -22,6 +22,7 @@ export const createRuntime = async (
 ): Promise<Runtime> => {
   const storage = createMonitoredStorage(
     baseDependencies.storage,
+    baseDependencies.clock,
     hasWriteFailure => {
       if (hasWriteFailure !== selectHasWriteFailure(store.getState())) {
         store.dispatch(statusChanged({ hasWriteFailure }));
