@@ -1,0 +1,99 @@
+import { screen } from '@testing-library/react-native';
+import { openTab, press, pressButton } from '../interactions';
+import { buildShopMail } from '../queueHelpers';
+import { renderApp } from '../renderApp';
+import { swipeCard } from './gestures';
+
+const swipeLargeCard = async (messageCount = 300) => {
+  const app = await renderApp({
+    messages: [buildShopMail(messageCount)],
+    points: 20_000,
+  });
+  await swipeCard('left');
+  return app;
+};
+
+describe('the early archive offer', () => {
+  test('is not made for less than a minute of work', async () => {
+    await swipeLargeCard(200);
+    expect(
+      screen.queryByRole('button', { name: 'Clear my inbox now' }),
+    ).toBeNull();
+  });
+
+  test('moves nothing early until it is accepted', async () => {
+    expect((await swipeLargeCard()).mailbox.getInboxIds()).toHaveLength(300);
+  });
+
+  test('clears the queued mail when it is accepted', async () => {
+    const app = await swipeLargeCard();
+    await pressButton('Clear my inbox now');
+    expect(app.mailbox.getInboxIds()).toEqual([]);
+  });
+
+  test('leaves the action undoable', async () => {
+    const app = await swipeLargeCard();
+    await pressButton('Clear my inbox now');
+    await pressButton('Undo');
+    expect(app.mailbox.getInboxIds()).toHaveLength(300);
+  });
+
+  test('is not repeated after a refusal', async () => {
+    const app = await swipeLargeCard();
+    await pressButton('Check each email first');
+    await app.restart();
+    expect(
+      screen.queryByRole('button', { name: 'Clear my inbox now' }),
+    ).toBeNull();
+  });
+
+  test('can be accepted later in Settings', async () => {
+    const app = await swipeLargeCard();
+    await pressButton('Check each email first');
+    await openTab('Settings');
+    await press(screen.getByRole('switch', { name: 'Clear my inbox now' }));
+    expect(app.mailbox.getInboxIds()).toEqual([]);
+  });
+});
+
+describe('the progress sheet', () => {
+  const openAfterFirstChunk = async () => {
+    const app = await swipeLargeCard(200);
+    await app.advanceUntil(() => app.mailbox.getInboxIds().length < 200);
+    await pressButton(/^Progress/);
+    await app.advanceBy(3000);
+    return app;
+  };
+
+  test('shows how far the inbox has shrunk', async () => {
+    await openAfterFirstChunk();
+    expect(
+      screen.getByText('100 cleared since you started with 200'),
+    ).toBeVisible();
+  });
+
+  test('shows the pending action and the time left', async () => {
+    await openAfterFirstChunk();
+    expect(screen.getByText(/^Archiving 1\d\d of 200$/)).toBeVisible();
+    expect(screen.getByText(/^About \d+ s left$/)).toBeVisible();
+  });
+
+  test('undoes a pending action', async () => {
+    const app = await openAfterFirstChunk();
+    await pressButton('Undo Shop');
+    expect(app.mailbox.getInboxIds()).toHaveLength(200);
+  });
+});
+
+test('a background run finishes an action, which can then be undone', async () => {
+  const app = await swipeLargeCard(60);
+  await app.setForeground(false);
+  await app.restart();
+  await app.advanceUntilSettled(app.backgroundTasks.runTask());
+  expect(app.mailbox.getInboxIds()).toEqual([]);
+
+  await app.setForeground(true);
+  await openTab('History');
+  await pressButton('Undo Shop');
+  expect(app.mailbox.getInboxIds()).toHaveLength(60);
+});
