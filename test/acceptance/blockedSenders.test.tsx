@@ -107,7 +107,7 @@ test('the list survives Reset game data', async () => {
   await blockShop();
   await openTab('Settings');
   await pressButton('Reset game data');
-  await pressButton('Reset everything');
+  await pressButton('Reset my game');
   await pressButton('Blocked senders');
   expect(screen.getByText(SHOP)).toBeVisible();
 });

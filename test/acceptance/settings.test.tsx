@@ -68,7 +68,7 @@ describe('Reset game data', () => {
 
   test('clears the points and the history', async () => {
     const app = await openResetDialog('right');
-    await pressButton('Reset everything');
+    await pressButton('Reset my game');
     await openTab('History');
     expect(selectPoints(app.store.getState())).toBe(0);
     expect(screen.getByText('No actions yet — start swiping')).toBeVisible();
@@ -76,14 +76,14 @@ describe('Reset game data', () => {
 
   test('keeps kept messages off the cards', async () => {
     const app = await openResetDialog('right');
-    await pressButton('Reset everything');
+    await pressButton('Reset my game');
     await app.restart();
     expect(screen.getByRole('button', { name: 'Rescan' })).toBeVisible();
   });
 
   test('stops a pending action and returns its card', async () => {
     const app = await openResetDialog('up');
-    await pressButton('Reset everything');
+    await pressButton('Reset my game');
     await openTab('Swipe');
     await app.advanceBy(30_000);
     expect(app.mailbox.getTrashIds()).toEqual([]);

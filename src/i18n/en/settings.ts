@@ -25,7 +25,7 @@ export const settings = {
     confirmTitle: 'Reset game data?',
     message:
       'Your points, streak, badges and history go back to zero. Past actions can no longer be undone, and pending ones stop. Your accounts, settings and blocked senders stay.',
-    confirm: 'Reset everything',
+    confirm: 'Reset my game',
     failed: 'Couldn’t reset. {{reason}}',
   },
   revoke: {

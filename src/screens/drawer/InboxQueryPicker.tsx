@@ -1,14 +1,26 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../components/ui/Chip';
+import { BodyText } from '../../components/ui/BodyText';
+import { Icon } from '../../components/ui/Icon';
+import { Panel } from '../../components/ui/Panel';
 import { Touchable } from '../../components/ui/Touchable';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectInboxQuery } from '../../store/selectors/deckSelectors';
 import { inboxQuerySelected } from '../../store/slices/inboxSlice';
-import { colors, spacing } from '../../theme/tokens';
-import { INBOX_QUERIES } from '../../types/deck';
+import type { IconName } from '../../theme/actionStyles';
+import { colors, radii, spacing } from '../../theme/tokens';
+import { INBOX_QUERIES, type InboxQuery } from '../../types/deck';
+
+const QUERY_ICONS: Record<InboxQuery, IconName> = {
+  everything: 'inbox-full',
+  promotions: 'tag',
+  social: 'forum',
+  unread: 'email',
+  olderThanYear: 'calendar-clock',
+  largerThan5Mb: 'weight',
+};
 
 interface InboxQueryPickerProps {
   onSelect: () => void;
@@ -20,32 +32,68 @@ export const InboxQueryPicker = ({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const activeQuery = useAppSelector(selectInboxQuery);
+
+  const renderOption = (query: InboxQuery): ReactElement => {
+    const isActive = query === activeQuery;
+    const label = t(`common.inboxQuery.${query}`);
+    return (
+      <Touchable
+        key={query}
+        accessibilityRole="radio"
+        aria-checked={isActive}
+        accessibilityLabel={label}
+        style={styles.target}
+        onPress={() => {
+          dispatch(inboxQuerySelected(query));
+          onSelect();
+        }}
+      >
+        <Panel
+          isElevated={isActive}
+          borderColor={isActive ? colors.points : colors.border}
+          style={styles.option}
+        >
+          <Icon
+            name={QUERY_ICONS[query]}
+            size={16}
+            color={isActive ? colors.points : colors.primary}
+          />
+          <BodyText
+            isBold
+            size={12}
+            color={isActive ? colors.points : colors.text}
+            style={styles.label}
+          >
+            {label}
+          </BodyText>
+        </Panel>
+      </Touchable>
+    );
+  };
+
   return (
     <View accessibilityRole="radiogroup" style={styles.options}>
-      {INBOX_QUERIES.map(query => (
-        <Touchable
-          key={query}
-          accessibilityRole="radio"
-          aria-checked={query === activeQuery}
-          accessibilityLabel={t(`common.inboxQuery.${query}`)}
-          style={styles.option}
-          onPress={() => {
-            dispatch(inboxQuerySelected(query));
-            onSelect();
-          }}
-        >
-          <Chip
-            label={t(`common.inboxQuery.${query}`)}
-            color={query === activeQuery ? colors.points : undefined}
-            isFilled={query === activeQuery}
-          />
-        </Touchable>
-      ))}
+      {INBOX_QUERIES.map(renderOption)}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  option: { justifyContent: 'center' },
+  options: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingTop: spacing.xs,
+  },
+  target: { flexGrow: 1, flexBasis: '40%', paddingVertical: spacing.xs },
+  option: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: 0,
+    paddingLeft: spacing.sm,
+    borderRadius: radii.tile,
+  },
+  label: { flex: 1 },
 });

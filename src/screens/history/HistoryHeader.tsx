@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { IconButton } from '../../components/ui/IconButton';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
@@ -44,30 +44,31 @@ export const HistoryHeader = (): ReactElement => {
         }
       />
       {isSearchOpen && (
-        <TextInput
-          autoFocus
-          accessibilityLabel={t('history.searchField')}
-          placeholder={t('history.searchField')}
-          placeholderTextColor={colors.textLowEmphasis}
-          selectionColor={colors.primary}
-          autoCapitalize="none"
-          autoCorrect={false}
-          keyboardAppearance="dark"
-          returnKeyType="search"
-          value={senderText}
-          onChangeText={setSenderText}
-          style={styles.input}
-        />
+        <View style={styles.search}>
+          <TextInput
+            autoFocus
+            accessibilityLabel={t('history.searchField')}
+            placeholder={t('history.searchField')}
+            placeholderTextColor={colors.textLowEmphasis}
+            selectionColor={colors.primary}
+            autoCapitalize="none"
+            autoCorrect={false}
+            keyboardAppearance="dark"
+            returnKeyType="search"
+            value={senderText}
+            onChangeText={setSenderText}
+            style={styles.input}
+          />
+        </View>
       )}
     </>
   );
 };
 
 const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   input: {
     minHeight: MIN_TOUCH_SIZE,
-    marginHorizontal: spacing.lg,
-    marginBottom: spacing.xs,
     paddingHorizontal: spacing.md,
     borderWidth: BORDER_WIDTH,
     borderColor: colors.primary,
