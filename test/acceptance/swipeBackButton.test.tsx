@@ -17,16 +17,14 @@ const installBackButton = () => {
   return () => [...listeners].reverse().some(listener => listener());
 };
 
-afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
-
 test.each([
   ['drawer', () => pressButton('Open menu'), 'Select mode'],
   ['sender sheet', openSenderSheet, 'Review one by one'],
 ])('Android’s back button closes the %s', async (_name, openOverlay, text) => {
+  const pressBackButton = installBackButton();
   const app = await renderApp({
     messages: [{ from: 'news@shop.example', count: 2 }],
   });
-  const pressBackButton = installBackButton();
   await openOverlay();
   expect(screen.getByText(text)).toBeOnTheScreen();
 
