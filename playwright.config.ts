@@ -20,7 +20,8 @@ const viteArguments = `dev/preview --outDir ../../${OUTPUT_DIRECTORY}/preview`;
 
 const webServer: PlaywrightTestConfig['webServer'] = [
   defineFakeGoogle(STACK_SETTINGS),
-  { ...server, command: `${MIGRATE_COMMAND} && ${server.command}` },
+  // Playwright prints standard error; DEBUG=pw:webserver adds the request log.
+  { ...server, command: `${MIGRATE_COMMAND} && ${server.command} 2>&1` },
   // A build loads faster than Vite's development server, and never reloads.
   {
     ...preview,

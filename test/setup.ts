@@ -10,6 +10,9 @@ const LIBRARY_WARNINGS = [
   /InteractionManager has been deprecated/,
 ];
 
+// React captures a stack for each element, which Jest's limit of 100 makes slow.
+Error.stackTraceLimit = 15;
+
 failOnConsole({
   silenceMessage: message =>
     LIBRARY_WARNINGS.some(pattern => pattern.test(message)),
@@ -19,3 +22,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// Under Jest an animated prop keeps its first value, which would leave the open
+// drawer hidden from queries.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useAnimatedProps: () => undefined,
+}));

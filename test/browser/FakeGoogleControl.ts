@@ -46,8 +46,18 @@ export class FakeGoogleControl {
   }
 
   async countMessages(email: string, labelId: string) {
+    return (await this.getLabelledMessages(email, labelId)).length;
+  }
+
+  /** The distinct addresses of the messages that have `labelId`. */
+  async getSenders(email: string, labelId: string) {
+    const messages = await this.getLabelledMessages(email, labelId);
+    return [...new Set(messages.map(({ fromAddress }) => fromAddress))];
+  }
+
+  private async getLabelledMessages(email: string, labelId: string) {
     const { messages } = await this.getMailbox(email);
-    return messages.filter(({ labelIds }) => labelIds.includes(labelId)).length;
+    return messages.filter(({ labelIds }) => labelIds.includes(labelId));
   }
 
   private sendRequest(

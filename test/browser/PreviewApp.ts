@@ -49,21 +49,35 @@ export class PreviewApp {
     return this.page.getByRole('button').and(this.page.getByTestId(/^card:/));
   }
 
-  /** Drags from the centre of `target`, and leaves the pointer down. */
+  /** Drags a finger from the centre of `target`; the result lifts it. */
   async startDrag(target: Locator, { x = 0, y = 0 }) {
+    // Waits until `target` stops moving and nothing covers it.
     await target.hover();
     const box = (await target.boundingBox())!;
-    await this.page.mouse.down();
-    await this.page.mouse.move(
-      box.x + box.width / 2 + x,
-      box.y + box.height / 2 + y,
-      { steps: DRAG_STEP_COUNT },
-    );
+    // Playwright's own touchscreen can only tap.
+    const session = await this.page.context().newCDPSession(this.page);
+    for (let step = 0; step <= DRAG_STEP_COUNT; step += 1) {
+      const progress = step / DRAG_STEP_COUNT;
+      await session.send('Input.dispatchTouchEvent', {
+        type: step === 0 ? 'touchStart' : 'touchMove',
+        touchPoints: [
+          {
+            x: box.x + box.width / 2 + x * progress,
+            y: box.y + box.height / 2 + y * progress,
+          },
+        ],
+      });
+    }
+    return () =>
+      session.send('Input.dispatchTouchEvent', {
+        type: 'touchEnd',
+        touchPoints: [],
+      });
   }
 
   async drag(target: Locator, offset: { x?: number; y?: number }) {
-    await this.startDrag(target, offset);
-    await this.page.mouse.up();
+    const endDrag = await this.startDrag(target, offset);
+    await endDrag();
   }
 
   async setOnline(isOnline: boolean) {
