@@ -8,6 +8,8 @@ export interface BadgeStatus {
   earnedAt: string | null;
   /** The value of the badge's metric, capped at its threshold. */
   metricValue: number;
+  /** `metricValue` as a fraction of the threshold, from 0 to 1. */
+  progress: number;
 }
 
 /** The status of every badge, in catalog order. */
@@ -18,16 +20,34 @@ export const listBadgeStatuses = (game: GameState): BadgeStatus[] => {
   );
   return BADGE_CATALOG.map(badge => {
     const { metric, threshold } = badge.criterion;
+    const metricValue = Math.min(metrics[metric], threshold);
     return {
       badge,
       earnedAt: earnedAtByBadgeId.get(badge.id) ?? null,
-      metricValue: Math.min(metrics[metric], threshold),
+      metricValue,
+      progress: metricValue / threshold,
     };
   });
 };
 
-const isAwardable = ({ badge, earnedAt, metricValue }: BadgeStatus): boolean =>
-  earnedAt === null && metricValue >= badge.criterion.threshold;
+/**
+ * The locked badge with the most progress, if any. The accounts category is
+ * excluded because a player with one account cannot advance in most of it.
+ */
+export const findNextBadge = (statuses: BadgeStatus[]): BadgeStatus | null =>
+  statuses
+    .filter(
+      ({ badge, earnedAt }) =>
+        earnedAt === null && badge.category !== 'accounts',
+    )
+    .reduce<BadgeStatus | null>(
+      (best, status) =>
+        best && best.progress >= status.progress ? best : status,
+      null,
+    );
+
+const isAwardable = ({ earnedAt, progress }: BadgeStatus): boolean =>
+  earnedAt === null && progress === 1;
 
 /** Appends each locked badge whose criterion is met. It never removes one. */
 export const awardBadges = (game: GameState, earnedAt: string): GameState => {

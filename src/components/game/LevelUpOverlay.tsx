@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { getNextLevel } from '../../game/levels';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -10,7 +10,7 @@ import { useIsCompact } from '../../hooks/useIsCompact';
 import { selectLevel } from '../../store/selectors/gameSelectors';
 import { levelUpDismissed } from '../../store/slices/gameSlice';
 import { colors, COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
-import { UndoCard } from '../cards/UndoCard';
+import { UNDO_CARD_HEIGHT, UndoCard } from '../cards/UndoCard';
 import { BodyText } from '../ui/BodyText';
 import { Button } from '../ui/Button';
 import { Confetti } from '../ui/Confetti';
@@ -19,6 +19,7 @@ import { Mascot } from '../ui/Mascot';
 import { PixelText } from '../ui/PixelText';
 import { Screen } from '../ui/Screen';
 import { LevelTrack } from './LevelTrack';
+import { useOverlayFade } from './useOverlayFade';
 import { useRewardFeedback } from './useRewardFeedback';
 
 export const LevelUpOverlay = (): ReactElement => {
@@ -29,12 +30,14 @@ export const LevelUpOverlay = (): ReactElement => {
   const nextLevel = getNextLevel(level);
   const { number } = level;
   const name = t(`game.levels.${level.id}`);
-  const dismissOverlay = () => dispatch(levelUpDismissed());
+  const { fadeStyle, startFadeOut } = useOverlayFade(() =>
+    dispatch(levelUpDismissed()),
+  );
   useRewardFeedback(t('game.levelUp.announcement', { number, name }));
-  useBackHandler(true, dismissOverlay);
+  useBackHandler(true, startFadeOut);
 
   return (
-    <Animated.View entering={FadeIn} style={StyleSheet.absoluteFill}>
+    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
       <Screen hasStars hasGrid>
         <View style={[styles.content, isCompact && styles.compactContent]}>
           <PixelText
@@ -74,7 +77,7 @@ export const LevelUpOverlay = (): ReactElement => {
           <View style={styles.undoRow}>
             <UndoCard />
           </View>
-          <Button label={t('game.levelUp.continue')} onPress={dismissOverlay} />
+          <Button label={t('game.levelUp.continue')} onPress={startFadeOut} />
         </View>
       </Screen>
     </Animated.View>
@@ -91,5 +94,5 @@ const styles = StyleSheet.create({
   compactContent: { gap: spacing.sm, paddingTop: spacing.lg },
   mascot: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   captions: { alignItems: 'center', gap: spacing.sm },
-  undoRow: { minHeight: 52 },
+  undoRow: { height: UNDO_CARD_HEIGHT },
 });

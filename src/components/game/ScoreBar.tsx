@@ -46,12 +46,11 @@ export const ScoreBar = (): ReactElement => {
   const { id, number } = useAppSelector(selectLevel);
   const streak = useAppSelector(selectStreak);
   const activeStreak = getActiveStreak(streak, useLocalDate());
-  const name = t(`game.levels.${id}`);
   return (
     <Touchable
       accessibilityLabel={t('game.scoreBar.label', {
         number,
-        name,
+        name: t(`game.levels.${id}`),
         points,
         streak: activeStreak,
         shields: streak.shields,
@@ -71,7 +70,7 @@ export const ScoreBar = (): ReactElement => {
             >
               {isNarrow
                 ? t('game.scoreBar.shortLevel', { number })
-                : t('game.scoreBar.level', { number, name })}
+                : t(`game.scoreBar.levels.${id}`)}
             </PixelText>
             <PixelText size={10} color={colors.points}>
               {formatNumber(points)}

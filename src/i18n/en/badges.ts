@@ -21,5 +21,6 @@ export const badges = {
   lockedLabel: '{{title}}, locked, {{value, number}} of {{total, number}}',
   earnedOn: 'Earned {{date}}',
   locked: 'Locked',
+  nextBadge: 'Next up',
   done: 'Done',
 } as const;

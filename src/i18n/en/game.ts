@@ -9,7 +9,14 @@ export const game = {
   },
   levelNumber: 'Level {{number}}',
   scoreBar: {
-    level: 'LV{{number}} {{name}}',
+    levels: {
+      rookie: 'LV1 Rookie',
+      sweeper: 'LV2 Sweeper',
+      sorter: 'LV3 Sorter',
+      filer: 'LV4 Filer',
+      inboxMaster: 'LV5 Master',
+      inboxGod: 'Inbox God',
+    },
     shortLevel: 'LV{{number}}',
     label:
       'Level {{number}}, {{name}}. Points: {{points, number}}. Day streak: {{streak}}. Shields: {{shields}}.',

@@ -12,6 +12,7 @@ import { SegmentedBar } from '../../components/ui/SegmentedBar';
 import { Sheet } from '../../components/ui/Sheet';
 import type { BadgeStatus } from '../../game/badges';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { colors, spacing } from '../../theme/tokens';
 import { formatFullDate } from '../../utils/formatDate';
 
@@ -23,9 +24,11 @@ export const BadgeSheet = ({
   badge,
   earnedAt,
   metricValue,
+  progress,
   onClose,
 }: BadgeSheetProps): ReactElement => {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const { metric, threshold } = badge.criterion;
   const isLocked = earnedAt === null;
   const title = t(badge.title);
@@ -35,11 +38,11 @@ export const BadgeSheet = ({
     <Sheet isOpen onClose={onClose}>
       <View style={styles.content}>
         <View style={styles.frame}>
-          {!isLocked && <Glow size={160} />}
+          {!isLocked && <Glow size={isCompact ? 100 : 160} />}
           <BadgeFrame
             icon={badge.icon}
             color={color}
-            scale={7}
+            scale={isCompact ? 4 : 7}
             isLocked={isLocked}
           />
         </View>
@@ -61,7 +64,7 @@ export const BadgeSheet = ({
               </BodyText>
             </View>
             <SegmentedBar
-              progress={metricValue / threshold}
+              progress={progress}
               color={color}
               trackColor={colors.background}
               height={12}

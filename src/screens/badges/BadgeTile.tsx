@@ -20,6 +20,7 @@ export const BadgeTile = memo(
     badge,
     earnedAt,
     metricValue,
+    progress,
     columnCount,
     onSelect,
   }: BadgeTileProps): ReactElement => {
@@ -65,7 +66,7 @@ export const BadgeTile = memo(
           </View>
           {isLocked && (
             <SegmentedBar
-              progress={metricValue / threshold}
+              progress={progress}
               color={color}
               segmentCount={10}
               height={4}

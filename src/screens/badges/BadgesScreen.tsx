@@ -5,6 +5,7 @@ import { PixelText } from '../../components/ui/PixelText';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SectionHeader } from '../../components/ui/SectionHeader';
+import { findNextBadge } from '../../game/badges';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { selectBadgeStatuses } from '../../store/selectors/gameSelectors';
@@ -12,6 +13,7 @@ import { colors, spacing } from '../../theme/tokens';
 import { buildBadgeSections, countEarnedBadges } from './badgeSections';
 import { BadgeSheet } from './BadgeSheet';
 import { BadgeTile } from './BadgeTile';
+import { NextBadgePanel } from './NextBadgePanel';
 
 export const BadgesScreen = (): ReactElement => {
   const { t } = useTranslation();
@@ -21,6 +23,7 @@ export const BadgesScreen = (): ReactElement => {
   const selectedStatus = statuses.find(
     ({ badge }) => badge.id === selectedBadgeId,
   );
+  const nextBadge = findNextBadge(statuses);
   const { value, total } = countEarnedBadges(statuses);
 
   return (
@@ -41,6 +44,7 @@ export const BadgesScreen = (): ReactElement => {
         stickySectionHeadersEnabled={false}
         windowSize={7}
         contentContainerStyle={styles.content}
+        ListHeaderComponent={nextBadge && <NextBadgePanel {...nextBadge} />}
         renderSectionHeader={({ section }) => (
           <SectionHeader
             title={t(`badges.categories.${section.key}`)}

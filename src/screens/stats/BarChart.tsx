@@ -4,10 +4,10 @@ import { colors, fonts } from '../../theme/tokens';
 import { formatNumber } from '../../utils/formatNumber';
 import { AXIS_LABEL_GAP, type ChartLayout } from './chartLayout';
 
-export const CHART_HEIGHT = 152;
-const BASELINE_Y = 128;
-const PLOT_HEIGHT = 120;
-const DATE_LABEL_Y = 148;
+export const CHART_HEIGHT = 136;
+const BASELINE_Y = 112;
+const PLOT_HEIGHT = 104;
+const DATE_LABEL_Y = 132;
 const LABEL_FONT_SIZE = 12;
 const BAR_WIDTH_RATIO = 0.72;
 const MIN_BAR_HEIGHT = 2;

@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
   chart: { height: CHART_HEIGHT },
   emptyHint: {
     position: 'absolute',
-    top: spacing.xxl,
+    top: spacing.xl,
     left: spacing.xl,
     right: 0,
   },
