@@ -3,7 +3,6 @@ import { renderNewsletter } from '../../dev/mailboxes/unusual/renderNewsletter';
 import { test } from '../browser/fixtures';
 
 const EMAIL = 'reader@example.com';
-const UPWARD_DRAG = { y: -200 };
 
 test.beforeEach(async ({ app, google }) => {
   await google.addAccount({
@@ -17,22 +16,34 @@ test.beforeEach(async ({ app, google }) => {
 });
 
 test('scrolling the body never deletes', async ({ app, google, page }) => {
-  const body = page.getByTitle('Email body');
+  const masthead = page
+    .getByTitle('Email body')
+    .contentFrame()
+    .getByText('THE TRAIL POST');
+  const initialBox = (await masthead.boundingBox())!;
+  const session = await page.context().newCDPSession(page);
 
-  await app.drag(body, UPWARD_DRAG);
-  await body.hover();
-  await page.mouse.wheel(0, 5000);
+  for (const y of [560, 500, 440, 380, 320]) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: y === 560 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: 195, y }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
 
-  await expect(
-    body.contentFrame().getByText('You subscribed'),
-  ).toBeInViewport();
+  await expect
+    .poll(async () => (await masthead.boundingBox())!.y)
+    .toBeLessThan(initialBox.y - 200);
   expect(await google.countMessages(EMAIL, 'INBOX')).toBe(1);
 });
 
 test('dragging the cue bar up deletes', async ({ app, google, page }) => {
   await page.getByTitle('Email body').waitFor();
 
-  await app.drag(page.getByText('Swipe this bar'), UPWARD_DRAG);
+  await app.drag(page.getByText('Swipe this bar'), { y: -200 });
 
   await expect.poll(() => google.countMessages(EMAIL, 'TRASH')).toBe(1);
 });
