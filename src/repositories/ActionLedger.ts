@@ -78,6 +78,10 @@ export class ActionLedger {
     return new ActionLedger(storage, action, segments);
   }
 
+  isEmpty(): boolean {
+    return this.segments.every(entries => entries.length === 0);
+  }
+
   getIds(...statuses: MessageStatus[]): string[] {
     return this.getEntries(statuses).map(([id]) => id);
   }

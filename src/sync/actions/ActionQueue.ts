@@ -9,6 +9,7 @@ import { noticePosted } from '../../store/slices/noticesSlice';
 import type { Action } from '../../types/action';
 import { isUnsettled } from '../../utils/actionState';
 import { ActionProcessor, type ProcessorDependencies } from './ActionProcessor';
+import { getClaimedIds } from './resolveOverlap';
 
 interface Run {
   /** The run is restarted when `getRunMode` gives another value. */
@@ -41,7 +42,7 @@ export class ActionQueue {
     await Promise.all(
       this.getActions()
         .filter(action => isUnsettled(action) || action.state === 'failed')
-        .map(action => this.processor.loadLedger(action)),
+        .map(action => this.loadLedger(action)),
     );
   }
 
@@ -109,9 +110,24 @@ export class ActionQueue {
     this.syncWithStore();
   }
 
-  async revertEarlyArchives(): Promise<void> {
-    for (const action of this.getActions().filter(isUnsettled)) {
-      await this.processor.revertEarlyArchive(action);
+  /** Resolves to whether all mail that was archived early is back in the inbox. */
+  async revertEarlyArchives(): Promise<boolean> {
+    try {
+      for (const action of this.getActions().filter(isUnsettled)) {
+        await this.processor.revertEarlyArchive(action);
+      }
+      return true;
+    } catch {
+      return false;
+    }
+  }
+
+  /** A row can reach the disk without its ledger; that action was never stored. */
+  private async loadLedger(action: Action): Promise<void> {
+    const ledger = await this.processor.loadLedger(action);
+    if (action.state === 'pending' && ledger.isEmpty()) {
+      this.releaseAction(action.id);
+      this.dependencies.store.dispatch(actionDiscarded(action));
     }
   }
 
@@ -152,7 +168,10 @@ export class ActionQueue {
       this.claimingIds.delete(action.id);
     } else if (ledger && !this.claimingIds.has(action.id)) {
       this.claimingIds.add(action.id);
-      this.dependencies.cache.claimMessages(action.id, ledger.getOwnedIds());
+      this.dependencies.cache.claimMessages(
+        action.id,
+        getClaimedIds({ action, ledger }),
+      );
     }
   }
 
