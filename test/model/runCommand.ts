@@ -70,9 +70,6 @@ export const runCommand = async (
     }
     case 'changeMailbox':
       return model.applyOutsideChange(command.change, command.index);
-    case 'addFault':
-      app.google.faults.add(command.fault);
-      return;
     case 'failWrites': {
       const { skipCount, count } = command;
       let writeCount = 0;

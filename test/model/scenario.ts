@@ -8,7 +8,7 @@ const DECISIONS = [
   'unsubscribe',
   'unsubscribeAndDelete',
   'archiveAllButNewest',
-  'deleteOnlyNewest',
+  'deleteOneMessage',
 ] as const;
 
 const OUTSIDE_CHANGES = [

@@ -15,7 +15,7 @@ const createUseCase = (
   if (decision === 'archive' || decision === 'delete' || decision === 'keep') {
     return submitAction(card, decision);
   }
-  if (decision === 'deleteOnlyNewest') {
+  if (decision === 'deleteOneMessage') {
     return submitAction({ ...card, mode: 'solo' }, 'delete');
   }
   if (card.mode === 'solo') {
@@ -38,9 +38,10 @@ export const swipeTopCard = (
     return;
   }
   const model = simulation.getActiveModel();
+  // Email Detail offers "Only this email" for a message that it has read.
   const messageIds =
-    decision === 'deleteOnlyNewest'
-      ? card.messageIds.slice(0, 1)
+    decision === 'deleteOneMessage' && card.mode === 'bulk'
+      ? card.previews.slice(0, 1).map(({ id }) => id)
       : card.messageIds;
   const actionCount = simulation.getActions().length;
   const submission = simulation.app.store.dispatch(
