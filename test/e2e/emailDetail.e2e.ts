@@ -15,7 +15,7 @@ test.beforeEach(async ({ app, google }) => {
   await app.pressButton('Read');
 });
 
-test('scrolling the body never deletes', async ({ app, google, page }) => {
+test('scrolling the body never deletes', async ({ google, page }) => {
   const masthead = page
     .getByTitle('Email body')
     .contentFrame()
