@@ -16,10 +16,17 @@ export const createUnsubscribeClient = (
           'url must use https and a public host name',
         );
       }
-      await client.post(url, 'List-Unsubscribe=One-Click', {
-        headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
-        responseType: 'text',
-      });
+      const { request, config } = await client.post(
+        url,
+        'List-Unsubscribe=One-Click',
+        {
+          headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
+          responseType: 'text',
+        },
+      );
+      // React Native always follows redirects, and reports only the final URL.
+      const finalUrl: string | undefined = request?.responseURL;
+      return { isRedirected: Boolean(finalUrl) && finalUrl !== config.url };
     },
   };
 };

@@ -50,14 +50,27 @@ describe('token refresh', () => {
     );
   });
 
-  it.each(['network', 'timeout', 'server_error', 'rate_limited'])(
-    'keeps the account signed in after a %s failure',
-    async failure => {
-      expect(getProblem(await failRefreshDuringDelete(failure))).toBe(
-        'serverUnreachable',
-      );
-    },
-  );
+  it.each([
+    'network',
+    'timeout',
+    'server_error',
+    'rate_limited',
+    'scope_denied',
+  ])('keeps the account signed in after a %s failure', async failure => {
+    expect(getProblem(await failRefreshDuringDelete(failure))).toBe(
+      'serverUnreachable',
+    );
+  });
+
+  it('asks for a reconnect when the keychain cannot be read', async () => {
+    const app = await startScannedRuntime({ accounts });
+    jest
+      .spyOn(app.keychain, 'getSecret')
+      .mockRejectedValue(new Error('Key invalidated'));
+    await app.restart();
+    await app.advanceBy(1000);
+    expect(getProblem(app)).toBe('reauthNeeded');
+  });
 
   it('resumes the queue by itself when the server is back', async () => {
     const app = await failRefreshDuringDelete('server_error');

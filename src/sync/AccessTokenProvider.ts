@@ -67,9 +67,9 @@ export class AccessTokenProvider implements AccessTokenSource {
         return this.token.value;
       }
       const kind = getFailureKind(error);
-      const isRefusal = kind === 'unauthorized' || kind === 'scope_denied';
-      this.dependencies.onAvailabilityChange(isRefusal);
-      throw isRefusal
+      const isGrantRefused = kind === 'unauthorized';
+      this.dependencies.onAvailabilityChange(isGrantRefused);
+      throw isGrantRefused
         ? error
         : new AppError('auth_unavailable', `Token refresh failed: ${kind}`);
     }
@@ -77,13 +77,14 @@ export class AccessTokenProvider implements AccessTokenSource {
 
   private async requestToken(): Promise<RefreshResponse> {
     const { authApi, keychain } = this.dependencies;
-    const refreshHandle = await keychain.getSecret(
-      getRefreshHandleKey(this.accountId),
-    );
+    // A new sign-in also replaces an entry that the phone can no longer decrypt.
+    const refreshHandle = await keychain
+      .getSecret(getRefreshHandleKey(this.accountId))
+      .catch(() => null);
     if (refreshHandle === null) {
       throw new AppError(
         'unauthorized',
-        'The keychain holds no refresh handle',
+        'The keychain holds no readable refresh handle',
       );
     }
     return authApi.refreshAccessToken(refreshHandle);

@@ -24,7 +24,7 @@ import {
   historyLoadStarted,
   historyPagesLoaded,
 } from '../store/slices/historySlice';
-import type { Action } from '../types/action';
+import type { Action, HistoryFilter } from '../types/action';
 import type { KeyValueStorage } from '../types/services';
 import { canRetry, canUndo, isUnsettled } from '../utils/actionState';
 import { Mutex } from '../utils/Mutex';
@@ -65,15 +65,14 @@ export class HistoryPager {
     if (state.history.status === 'loading' || !selectHasOlderHistory(state)) {
       return;
     }
+    const filter = selectHistoryFilter(state);
     this.store.dispatch(historyLoadStarted());
     await this.mutex.runExclusive(async () => {
-      const event = await this.readOlderPages().then(historyPagesLoaded, () =>
-        historyLoadFailed(),
+      const event = await this.readOlderPages(filter).then(
+        historyPagesLoaded,
+        () => historyLoadFailed(),
       );
-      if (
-        selectHistoryFilter(this.store.getState()) ===
-        selectHistoryFilter(state)
-      ) {
+      if (this.isCurrentFilter(filter)) {
         this.store.dispatch(event);
       }
     });
@@ -108,20 +107,24 @@ export class HistoryPager {
     }
   }
 
-  private async readOlderPages(): Promise<{
+  private isCurrentFilter(filter: HistoryFilter): boolean {
+    return filter === selectHistoryFilter(this.store.getState());
+  }
+
+  private async readOlderPages(filter: HistoryFilter): Promise<{
     rows: Action[];
     oldestPageIndex: number;
   }> {
     const state = this.store.getState();
     const { firstSequence } = state.actions;
     const isShown = (row: Action): boolean =>
-      row.sequence >= firstSequence &&
-      matchesHistoryFilter(row, selectHistoryFilter(state));
+      row.sequence >= firstSequence && matchesHistoryFilter(row, filter);
     const rows: Action[] = [];
     let pageIndex = selectOldestLoadedPageIndex(state);
     while (
       pageIndex > getPageIndex(firstSequence) &&
-      rows.length < MIN_ROWS_PER_LOAD
+      rows.length < MIN_ROWS_PER_LOAD &&
+      this.isCurrentFilter(filter)
     ) {
       pageIndex -= 1;
       rows.push(...(await this.repository.readPage(pageIndex)).filter(isShown));

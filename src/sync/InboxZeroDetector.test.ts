@@ -1,6 +1,7 @@
 import {
   buildShopMail,
   completeAction,
+  completeUndo,
   startAction,
   startScannedRuntime,
   waitForScan,
@@ -44,6 +45,14 @@ describe('the inbox-zero count', () => {
     const app = await emptyInbox();
     await app.restart();
     await waitForScan(app);
+    expect(getCount(app)).toBe(1);
+  });
+
+  it('does not rise when the last action is undone and repeated', async () => {
+    const app = await emptyInbox('keep');
+    await completeUndo(app);
+    await completeAction(app, 'keep');
+    await app.advanceBy(2000);
     expect(getCount(app)).toBe(1);
   });
 

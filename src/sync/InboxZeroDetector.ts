@@ -9,11 +9,12 @@ import { isUnsettled } from '../utils/actionState';
 
 /**
  * Reports each time that the user's own actions empty an account's inbox. A
- * scan that merely finds it empty does not count.
+ * scan that merely finds it empty does not count, nor does redoing an undo.
  */
 export class InboxZeroDetector {
   /** Actions that were unsettled at some time since the last card left. */
   private readonly finalActionIds = new Set<string>();
+  private status: 'uncounted' | 'counted' | 'refilledByUndo' = 'uncounted';
 
   constructor(
     private readonly accountId: string,
@@ -26,12 +27,21 @@ export class InboxZeroDetector {
     const deck = state.inbox.deckByAccountId[this.accountId];
     if (!deck || deck.bulkSenderCount + deck.soloMessageCount > 0) {
       this.finalActionIds.clear();
+      if (this.status === 'counted') {
+        this.status = 'uncounted';
+      }
       return;
     }
     const unsettledActions = selectRecentActions(state).filter(
       action => action.accountId === this.accountId && isUnsettled(action),
     );
     unsettledActions.forEach(({ id }) => this.finalActionIds.add(id));
+    if (
+      this.status === 'counted' &&
+      unsettledActions.some(action => action.isUndoRequested)
+    ) {
+      this.status = 'refilledByUndo';
+    }
     const isEmpty =
       deck.isExhausted &&
       unsettledActions.length === 0 &&
@@ -43,7 +53,15 @@ export class InboxZeroDetector {
         id => selectRecentAction(state, id)?.state === 'done',
       )
     ) {
-      this.finalActionIds.clear();
+      this.recordEmptying();
+    }
+  }
+
+  private recordEmptying(): void {
+    const isNew = this.status === 'uncounted';
+    this.status = 'counted';
+    this.finalActionIds.clear();
+    if (isNew) {
       this.store.dispatch(
         inboxZeroReached({
           accountId: this.accountId,

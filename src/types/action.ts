@@ -18,7 +18,7 @@ export type UnsubscribeResult =
   | 'unsubscribed'
   | 'request_sent'
   | 'page_opened'
-  | 'timed_out'
+  | 'unanswered'
   | 'failed';
 
 export type FilterResult =

@@ -37,3 +37,9 @@ export class AppError extends Error {
 
 export const getFailureKind = (error: unknown): FailureKind =>
   error instanceof AppError ? error.kind : 'unexpected';
+
+/** Whether Gmail answered that it did not apply the request. */
+export const isRefusal = (error: unknown): boolean =>
+  ['rate_limited', 'forbidden', 'invalid_request'].includes(
+    getFailureKind(error),
+  );

@@ -85,6 +85,7 @@ export const loadMessageContent =
           };
 
     const { headers, rootPart } = await client.getFullMessage(messageId);
+    worker.scanner.cache.recordSummary(headers);
     const fileParts = listFileParts(rootPart);
     const body = await loadBody(rootPart, loadPart);
     if (body.kind !== 'html') {

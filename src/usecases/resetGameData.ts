@@ -5,21 +5,14 @@ import {
 import { gameDataReset } from '../store/events';
 import { selectAccounts } from '../store/selectors/accountSelectors';
 import type { AppThunk } from './AppThunk';
+import { runWithQueuesPaused, type EraseResult } from './runWithQueuesPaused';
 
-/**
- * Clears stats, badges, sessions and history. Rejects with AppError, and clears
- * nothing, if mail that was archived early cannot be put back.
- */
+/** Clears stats, badges, sessions and history. It is safe to repeat. */
 export const resetGameData =
-  (): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { storage, getSyncServices }) => {
+  (isForced = false): AppThunk<Promise<EraseResult>> =>
+  (dispatch, getState, { storage, getSyncServices }) => {
     const { store, workers, historyPager } = getSyncServices();
-    const queues = workers.listWorkers().map(worker => worker.queue);
-    try {
-      await Promise.all(queues.map(queue => queue.pause()));
-      for (const queue of queues) {
-        await queue.revertEarlyArchives();
-      }
+    return runWithQueuesPaused(workers.listWorkers(), isForced, async () => {
       dispatch(gameDataReset());
       await store.saveState();
       await historyPager.removeAllRows();
@@ -27,7 +20,5 @@ export const resetGameData =
         storage,
         selectAccounts(getState()).map(({ id }) => getLedgerPrefix(id)),
       );
-    } finally {
-      queues.forEach(queue => queue.resume());
-    }
+    });
   };

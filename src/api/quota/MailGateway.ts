@@ -1,11 +1,11 @@
-import { getFailureKind } from '../../types/failure';
+import { getFailureKind, isRefusal } from '../../types/failure';
 import type { Clock } from '../../types/services';
 import { sleep } from '../../utils/sleep';
 import type { MailApi } from '../MailApi';
 import { QuotaLimiter, type QuotaRequest } from './QuotaLimiter';
 import { QUOTA_WINDOW_MS } from './QuotaWindow';
 
-const BACKOFF_DELAYS_MS = [1000, 2000, 4000, 8000];
+export const BACKOFF_DELAYS_MS = [1000, 2000, 4000, 8000];
 
 /** A `write` is idempotent; a repeated `create` could take effect twice. */
 type CallKind = 'read' | 'write' | 'create';
@@ -72,12 +72,14 @@ export class MailGateway {
   ): Promise<Result> {
     const { clock, onAccessRefused } = this.options;
     let backoffCount = 0;
+    let serverError: unknown;
     let canRetryConnection = kind === 'read';
     for (;;) {
       try {
         return await this.limiter.runRequest(request, sendRequest);
       } catch (error) {
         const failure = getFailureKind(error);
+        serverError = failure === 'server_error' ? error : serverError;
         const isRateLimited = failure === 'rate_limited';
         const canBackOff =
           isRateLimited || (failure === 'server_error' && kind !== 'create');
@@ -97,7 +99,8 @@ export class MailGateway {
           if (failure === 'unauthorized' || failure === 'scope_denied') {
             onAccessRefused();
           }
-          throw error;
+          // An attempt that met a 5xx may have been applied all the same.
+          throw isRefusal(error) && serverError ? serverError : error;
         }
       }
     }

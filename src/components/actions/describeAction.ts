@@ -13,6 +13,9 @@ const describeMove = (
     emails: t('common.emailCount', { count }),
   });
 
+const describeFailure = ({ failure }: Action, t: TFunction): string | null =>
+  failure && t(`common.failure.${failure}`);
+
 const describeUnsubscribeResult = (
   { unsubscribeResult, filterResult }: Action,
   t: TFunction,
@@ -58,7 +61,7 @@ const describeDone = (action: Action, t: TFunction): ActionDescription => {
 };
 
 const describeFailed = (action: Action, t: TFunction): ActionDescription => {
-  const reason = action.failure && t(`common.failure.${action.failure}`);
+  const reason = describeFailure(action, t);
   if (action.isUndoRequested) {
     return { headline: t('history.failed.undo'), notes: [reason] };
   }
@@ -95,7 +98,10 @@ export const describeAction = (
             messageCount: progress.messageCount,
           },
         ),
-        notes: [describeUnsubscribeResult(action, t)],
+        notes: [
+          describeUnsubscribeResult(action, t),
+          describeFailure(action, t),
+        ],
       };
     case 'done':
       return describeDone(action, t);
@@ -109,6 +115,7 @@ export const describeAction = (
           action.unrestoredCount > 0 &&
             t('history.note.unrestored', { count: action.unrestoredCount }),
           mayHaveUnsubscribed(action) && t('history.note.unsubscribeStays'),
+          describeFailure(action, t),
         ],
       };
   }

@@ -13,8 +13,8 @@ const describeUnsubscribeFailure = (
   { unsubscribeResult, senderName: sender }: Action,
   t: TFunction,
 ): string =>
-  unsubscribeResult === 'timed_out'
-    ? t('notices.unsubscribeTimedOut', { sender })
+  unsubscribeResult === 'unanswered'
+    ? t('notices.unsubscribeUnanswered', { sender })
     : t('notices.unsubscribeFailed', { sender });
 
 const describeFilterResult = (

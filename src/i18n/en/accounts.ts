@@ -16,6 +16,5 @@ export const accounts = {
     title: 'Remove {{email}}?',
     message:
       'Its history leaves this phone, so its actions can’t be undone and pending ones stop. Google then disconnects Sweepcade from this account on every device. Your points and badges stay.',
-    failed: 'Couldn’t remove the account. {{reason}}',
   },
 } as const;

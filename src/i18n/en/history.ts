@@ -59,7 +59,7 @@ export const history = {
     unsubscribed: 'Unsubscribed',
     request_sent: 'Request sent',
     page_opened: 'Page opened',
-    timed_out: 'Unsubscribe unanswered',
+    unanswered: 'Unsubscribe unanswered',
     failed: 'Unsubscribe failed',
     notBlocked: 'No unsubscribe link',
   },

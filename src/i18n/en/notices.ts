@@ -18,7 +18,8 @@ export const notices = {
   undoIncomplete_one: '1 email couldn’t be restored.',
   undoIncomplete_other: '{{count, number}} emails couldn’t be restored.',
   unsubscribeFailed: 'Couldn’t unsubscribe from {{sender}}.',
-  unsubscribeTimedOut: '{{sender}} didn’t answer the unsubscribe request.',
+  unsubscribeUnanswered:
+    'The request to unsubscribe from {{sender}} got no answer.',
   filter: {
     already_exists: '{{sender}} was already blocked in Gmail.',
     limit_reached:

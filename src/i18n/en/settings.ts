@@ -26,7 +26,12 @@ export const settings = {
     message:
       'Your points, streak, badges and history go back to zero. Past actions can no longer be undone, and pending ones stop. Your accounts, settings and blocked senders stay.',
     confirm: 'Reset my game',
-    failed: 'Couldn’t reset. {{reason}}',
+  },
+  erase: {
+    mailNotRestored:
+      'Some mail left your inbox before its sender was checked, and Gmail can’t put it back right now. If you continue, it stays in All Mail.',
+    force: 'Continue anyway',
+    failed: 'That didn’t finish. {{reason}} Please try again.',
   },
   revoke: {
     rowTitle: 'How to revoke access',

@@ -12,7 +12,7 @@ import type { Mode } from '../../types/deck';
 /** Each seed selects one sprite. */
 const ILLUSTRATIONS: Record<Mode, { seeds: string[]; scale: number }> = {
   bulk: { seeds: ['deals', 'digest', 'alerts', 'offers'], scale: 3 },
-  solo: { seeds: ['undefined'], scale: 5 },
+  solo: { seeds: ['note'], scale: 5 },
 };
 
 interface ModeCardProps {

@@ -5,10 +5,12 @@ import { BodyText } from '../../components/ui/BodyText';
 import { Chip } from '../../components/ui/Chip';
 import { ListRow } from '../../components/ui/ListRow';
 import { SmallButton } from '../../components/ui/SmallButton';
+import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { colors, spacing } from '../../theme/tokens';
 import type { Account } from '../../types/account';
+import { removeAccount } from '../../usecases/removeAccount';
 import { formatFullDate } from '../../utils/formatDate';
-import { RemoveAccountDialog } from './RemoveAccountDialog';
+import { EraseDialog } from './EraseDialog';
 import { SettingsSection } from './SettingsSection';
 
 interface AccountPanelProps {
@@ -25,6 +27,7 @@ export const AccountPanel = ({
   onReconnect,
 }: AccountPanelProps): ReactElement => {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const [isRemoving, setIsRemoving] = useState(false);
   const { email } = account;
   return (
@@ -58,9 +61,13 @@ export const AccountPanel = ({
         />
       </View>
       {isRemoving && (
-        <RemoveAccountDialog
-          account={account}
-          onCancel={() => setIsRemoving(false)}
+        <EraseDialog
+          icon="account-remove-outline"
+          title={t('accounts.removal.title', { email })}
+          message={t('accounts.removal.message')}
+          confirmLabel={t('accounts.remove')}
+          eraseData={isForced => dispatch(removeAccount(account.id, isForced))}
+          onClose={() => setIsRemoving(false)}
         />
       )}
     </SettingsSection>

@@ -33,14 +33,14 @@ export const UnsubscribePageScreen = ({
     }
     setLoadedUrl(pageUrl);
   };
-  const handleFailure = (result: 'failed' | 'timed_out'): void => {
+  const handleFailure = (result: 'failed' | 'unanswered'): void => {
     if (navigation.isFocused()) {
       void dispatch(recordUnsubscribeResult(prompt, result));
       navigation.goBack();
     }
   };
   useTimeout(
-    () => handleFailure('timed_out'),
+    () => handleFailure('unanswered'),
     loadedUrl === null ? LOAD_TIMEOUT_MS : null,
   );
   useEffect(

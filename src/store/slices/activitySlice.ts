@@ -2,9 +2,16 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { Action } from '../../types/action';
 import { actionSettled, actionSubmitted, actionUpdated } from '../events';
 
+interface UndoRequest {
+  actionId: string;
+  requestedAtMs: number;
+}
+
 interface ActivityState {
   /** The last swipe since launch, which the undo card refers to. */
   lastSubmittedId: string | null;
+  /** The last undo that the user asked for, unless a swipe has followed it. */
+  lastUndoRequest: UndoRequest | null;
   /** The undone action whose card returned after the last swipe. */
   lastReturnedAction: Action | null;
   /** Headers read for the chunk that each pending action is verifying. */
@@ -13,6 +20,7 @@ interface ActivityState {
 
 const initialState: ActivityState = {
   lastSubmittedId: null,
+  lastUndoRequest: null,
   lastReturnedAction: null,
   verifiedCountByActionId: {},
 };
@@ -27,6 +35,9 @@ export const activitySlice = createSlice({
     ) => {
       state.verifiedCountByActionId[payload.actionId] = payload.verifiedCount;
     },
+    undoRequested: (state, { payload }: PayloadAction<UndoRequest>) => {
+      state.lastUndoRequest = payload;
+    },
     cardReturned: (state, { payload: action }: PayloadAction<Action>) => {
       state.lastReturnedAction = action;
     },
@@ -35,6 +46,7 @@ export const activitySlice = createSlice({
     builder
       .addCase(actionSubmitted, (state, { payload: action }) => {
         state.lastSubmittedId = action.id;
+        state.lastUndoRequest = null;
         state.lastReturnedAction = null;
       })
       .addMatcher(
@@ -50,4 +62,5 @@ export const activitySlice = createSlice({
       ),
 });
 
-export const { verificationAdvanced, cardReturned } = activitySlice.actions;
+export const { verificationAdvanced, undoRequested, cardReturned } =
+  activitySlice.actions;

@@ -12,6 +12,7 @@ import { performAction, revertEarlyArchive } from './performAction';
 import { resolveOverlap } from './resolveOverlap';
 import { reverseAction } from './reverseAction';
 import { settleAction } from './settleAction';
+import { updateAction } from './updateAction';
 import {
   getVerificationPriority,
   VerificationScheduler,
@@ -86,20 +87,25 @@ export class ActionProcessor {
       return;
     }
     const context = await this.createContext(action, signal);
-    await this.dependencies.store.saveState();
+    const { store } = context;
+    if (action.failure) {
+      updateAction(store, actionId, { failure: null });
+    }
+    await store.saveState();
     let failure: FailureKind | null = null;
     try {
       await this.resolveOverlaps(context);
       await (action.isUndoRequested ? reverseAction : performAction)(context);
     } catch (error) {
-      // An action cannot end while unverified mail is out of the inbox.
-      if (
-        isInterruption(error) ||
-        context.ledger.getIds('archivedEarly').length > 0
-      ) {
+      if (isInterruption(error)) {
         throw error;
       }
       failure = getFailureKind(error);
+      // An action cannot end while unverified mail is out of the inbox.
+      if (context.ledger.getIds('archivedEarly').length > 0) {
+        updateAction(store, actionId, { failure });
+        throw error;
+      }
     }
 
     const current = this.getAction(actionId);

@@ -90,11 +90,28 @@ describe('early archive', () => {
     expect(app.mailbox.getInboxIds()).toHaveLength(241);
   });
 
+  it('reports a Gmail error while it keeps trying to put mail back', async () => {
+    const app = await archiveEarly();
+    app.google.faults.add({ kind: 'forbidden' });
+    await app.advanceUntil(() => getLastAction(app).failure);
+    expect(getLastAction(app)).toMatchObject({
+      state: 'pending',
+      failure: 'forbidden',
+    });
+  });
+
+  it('does not prevent a forced reset', async () => {
+    const app = await archiveEarly();
+    app.google.faults.add({ kind: 'forbidden' });
+    await app.advanceUntilSettled(app.store.dispatch(resetGameData(true)));
+    expect(getActions(app)).toEqual([]);
+  });
+
   it('prevents a reset while it cannot be reversed', async () => {
     const app = await archiveEarly();
     app.network.setOnline(false);
     const reset = app.advanceUntilSettled(app.store.dispatch(resetGameData()));
-    await expect(reset).rejects.toMatchObject({ kind: 'network' });
+    await expect(reset).resolves.toBe('mailNotRestored');
     expect(getActions(app)).toHaveLength(1);
   });
 });

@@ -3,7 +3,6 @@ import {
   completeAction,
   completeUndo,
   getActions,
-  getLastAction,
   getTopCard,
   startScannedRuntime,
   waitForIdleQueue,
@@ -57,6 +56,25 @@ describe('a label change that Gmail refuses', () => {
     app.google.faults.clear();
     await completeRetry(app);
     expect(app.mailbox.getTrashIds()).toHaveLength(12);
+  });
+
+  it.each(['tooManyRequests', 'serverError'])(
+    'spares a message that was archived in Gmail between %s and Retry',
+    async kind => {
+      const app = await failAction(kind);
+      app.mailbox.archiveMessages(app.mailbox.getInboxIds().slice(0, 2));
+      app.google.faults.clear();
+      await completeRetry(app);
+      expect(app.mailbox.getTrashIds()).toHaveLength(10);
+    },
+  );
+
+  it('leaves nothing for Undo to restore', async () => {
+    const app = await failAction();
+    app.mailbox.archiveMessages(app.mailbox.getInboxIds());
+    app.google.faults.clear();
+    await completeUndo(app);
+    expect(app.mailbox.getInboxIds()).toEqual([]);
   });
 
   it('spares a message that was starred before Retry', async () => {

@@ -1,4 +1,5 @@
 import type { LabelChange, MailApi } from '../../api/MailApi';
+import type { Action } from '../../types/action';
 import { splitIntoChunks } from '../../utils/splitIntoChunks';
 import { catchNotFound } from './mailboxLookups';
 
@@ -6,58 +7,64 @@ const MAX_IDS_PER_BATCH = 1000;
 /** A single change costs 5 quota units and a batch costs 50. */
 const MAX_IDS_CHANGED_SINGLY = 5;
 
-const ADD_INBOX = { addLabelIds: ['INBOX'] };
-const REMOVE_INBOX = { removeLabelIds: ['INBOX'] };
+const ARCHIVE: LabelChange = { removeLabelIds: ['INBOX'] };
+const UNARCHIVE: LabelChange = { addLabelIds: ['INBOX'] };
+const TRASH: LabelChange = { ...ARCHIVE, addLabelIds: ['TRASH'] };
+const UNTRASH: LabelChange = { ...UNARCHIVE, removeLabelIds: ['TRASH'] };
 
-/** Returns the ids that Gmail reported as missing. A batch reports none. */
+/** Returns the ids of each request, in the split that costs the least quota. */
+export const splitIntoRequests = (ids: string[]): string[][] =>
+  splitIntoChunks(
+    ids,
+    ids.length > MAX_IDS_CHANGED_SINGLY ? MAX_IDS_PER_BATCH : 1,
+  );
+
+const requestLabelChange = (
+  mailApi: MailApi,
+  ids: string[],
+  change: LabelChange,
+): Promise<void> =>
+  ids.length === 1 && ids[0]
+    ? mailApi.modifyMessage(ids[0], change)
+    : mailApi.modifyMessages(ids, change);
+
 const changeLabels = async (
   mailApi: MailApi,
   ids: string[],
   change: LabelChange,
-): Promise<string[]> => {
-  if (ids.length > MAX_IDS_CHANGED_SINGLY) {
-    for (const chunk of splitIntoChunks(ids, MAX_IDS_PER_BATCH)) {
-      await mailApi.modifyMessages(chunk, change);
-    }
-    return [];
+): Promise<void> => {
+  for (const requestIds of splitIntoRequests(ids)) {
+    await catchNotFound(requestLabelChange(mailApi, requestIds, change));
   }
-  return changeEachMessage(ids, id => mailApi.modifyMessage(id, change));
 };
 
-const changeEachMessage = async (
+/** Moves `ids` to the destination of `action`, in one request. */
+export const requestMove = (
+  mailApi: MailApi,
+  { destination, scope }: Action,
   ids: string[],
-  changeMessage: (id: string) => Promise<void>,
-): Promise<string[]> => {
-  const missingIds = [];
-  for (const id of ids) {
-    if ((await catchNotFound(changeMessage(id))) === null) {
-      missingIds.push(id);
-    }
+): Promise<void> => {
+  if (destination !== 'trash') {
+    return requestLabelChange(mailApi, ids, ARCHIVE);
   }
-  return missingIds;
+  return scope === 'solo' && ids[0]
+    ? mailApi.trashMessage(ids[0])
+    : requestLabelChange(mailApi, ids, TRASH);
 };
 
 export const archiveMessages = (
   mailApi: MailApi,
   ids: string[],
-): Promise<string[]> => changeLabels(mailApi, ids, REMOVE_INBOX);
+): Promise<void> => changeLabels(mailApi, ids, ARCHIVE);
 
 export const unarchiveMessages = (
   mailApi: MailApi,
   ids: string[],
-): Promise<string[]> => changeLabels(mailApi, ids, ADD_INBOX);
-
-export const trashMessages = (
-  mailApi: MailApi,
-  ids: string[],
-): Promise<string[]> =>
-  ids.length === 1
-    ? changeEachMessage(ids, id => mailApi.trashMessage(id))
-    : changeLabels(mailApi, ids, { ...REMOVE_INBOX, addLabelIds: ['TRASH'] });
+): Promise<void> => changeLabels(mailApi, ids, UNARCHIVE);
 
 /**
  * Google does not document that removing the TRASH label equals untrash, so
- * the message `probeId` is read back after a batch.
+ * the message `probeId` is read back afterwards.
  */
 export const untrashMessages = async (
   mailApi: MailApi,
@@ -65,19 +72,16 @@ export const untrashMessages = async (
   probeId: string | undefined,
 ): Promise<void> => {
   if (ids.length > 1) {
-    await changeLabels(mailApi, ids, {
-      ...ADD_INBOX,
-      removeLabelIds: ['TRASH'],
-    });
+    await changeLabels(mailApi, ids, UNTRASH);
     const probe =
       probeId && (await catchNotFound(mailApi.getMessageSummary(probeId)));
     if (!probe || !probe.labelIds.includes('TRASH')) {
       return;
     }
   }
-  await changeEachMessage(ids, async id => {
-    await mailApi.untrashMessage(id);
-    // Untrash does not restore the INBOX label.
-    await mailApi.modifyMessage(id, ADD_INBOX);
-  });
+  for (const id of ids) {
+    await catchNotFound(mailApi.untrashMessage(id));
+  }
+  // Untrash does not restore the INBOX label.
+  await unarchiveMessages(mailApi, ids);
 };

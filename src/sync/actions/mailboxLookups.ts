@@ -1,5 +1,6 @@
 import type { ListRequest, MailApi } from '../../api/MailApi';
 import { listAllMessages } from '../../api/quota/listAllMessages';
+import { PageReader } from '../../api/quota/PageReader';
 import { buildSenderQuery } from '../../mail/senderQuery';
 import type { Action } from '../../types/action';
 import { getFailureKind } from '../../types/failure';
@@ -34,6 +35,26 @@ export const listIds = async (
 ): Promise<Set<string>> =>
   new Set((await listAllMessages(mailApi, request)).map(({ id }) => id));
 
+/** Returns those of `ids` that `request` lists. It reads no page after the last of them. */
+export const findListedIds = async (
+  mailApi: MailApi,
+  request: ListRequest,
+  ids: string[],
+): Promise<Set<string>> => {
+  const unlistedIds = new Set(ids);
+  const pages = new PageReader(mailApi, request);
+  while (unlistedIds.size > 0 && pages.hasNextPage) {
+    (await pages.readNextPage()).forEach(({ id }) => unlistedIds.delete(id));
+  }
+  return new Set(ids.filter(id => !unlistedIds.has(id)));
+};
+
+/** Lists the mail that a bulk action may move. */
+export const buildEligibleRequest = (senderQuery: string): ListRequest => ({
+  labelIds: ['INBOX'],
+  query: `${senderQuery} -is:starred`.trim(),
+});
+
 const LOCATIONS = {
   inbox: {
     request: { labelIds: ['INBOX'] },
@@ -57,9 +78,8 @@ export const findIdsInLocation = async (
 ): Promise<Set<string>> => {
   const { request, matchesLabels } = LOCATIONS[location];
   const query = getSenderQuery(action);
-  if (query !== null && ids.length > 0) {
-    const listedIds = await listIds(mailApi, { ...request, query });
-    return new Set(ids.filter(id => listedIds.has(id)));
+  if (query !== null) {
+    return findListedIds(mailApi, { ...request, query }, ids);
   }
   const foundIds = new Set<string>();
   for (const id of ids) {

@@ -11,6 +11,7 @@ import {
   startScannedRuntime,
   waitForIdleQueue,
 } from '../../../test/queueHelpers';
+import { archiveAllButNewest } from '../../usecases/archiveAllButNewest';
 import { submitAction } from '../../usecases/submitAction';
 
 describe('a bulk action', () => {
@@ -60,6 +61,36 @@ describe('a bulk action', () => {
     app.mailbox.archiveMessages(app.mailbox.getInboxIds().slice(0, 5));
     await completeAction(app, 'delete');
     expect(app.mailbox.getTrashIds()).toHaveLength(7);
+  });
+
+  it('does not delete mail that is archived while its chunk is being verified', async () => {
+    const app = await startScannedRuntime({ messages: [buildShopMail(80)] });
+    await startAction(app, 'delete');
+    await app.advanceBy(10_000);
+    app.mailbox.archiveMessages(app.mailbox.getInboxIds().slice(0, 5));
+    await waitForIdleQueue(app);
+    expect(app.mailbox.getTrashIds()).toHaveLength(75);
+  });
+
+  it('moves the other messages when one cannot be read', async () => {
+    const app = await startScannedRuntime({ messages: [buildShopMail(150)] });
+    app.google.faults.add({
+      kind: 'forbidden',
+      method: 'messages.get',
+      count: 1,
+    });
+    await completeAction(app, 'delete');
+    expect(getLastAction(app)).toMatchObject({
+      state: 'failed',
+      movedCount: 149,
+    });
+  });
+
+  it('takes the newest message off the cards at once when it is to be kept', async () => {
+    const app = await startScannedRuntime({ messages: [buildShopMail(80)] });
+    await app.store.dispatch(archiveAllButNewest(getTopCard(app)));
+    await app.advanceBy(2000);
+    expect(getTopCard(app)).toBeUndefined();
   });
 
   it('earns points for the messages that really moved', async () => {

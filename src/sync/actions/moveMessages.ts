@@ -1,6 +1,12 @@
+import { isRefusal } from '../../types/failure';
 import { splitIntoChunks } from '../../utils/splitIntoChunks';
 import type { ActionContext } from './ActionContext';
-import { archiveMessages, trashMessages } from './labelChanges';
+import {
+  archiveMessages,
+  requestMove,
+  splitIntoRequests,
+} from './labelChanges';
+import { catchNotFound } from './mailboxLookups';
 import { refreshSnapshot } from './refreshSnapshot';
 import { skipMessages } from './skipMessages';
 import { updateAction, updateActionCounts } from './updateAction';
@@ -10,23 +16,27 @@ const CHUNK_SIZE = 100;
 /** A background run lasts about 30 s, and loses its unfinished chunk. */
 const BACKGROUND_CHUNK_SIZE = 25;
 
-/** Moves `verifiedIds`, and any ids that an earlier attempt left unacknowledged. */
-const sendLabelChange = async (
+const moveVerifiedMessages = async (
   { action, ledger, mailApi, cache, store }: ActionContext,
   verifiedIds: string[],
 ): Promise<void> => {
-  await ledger.setStatus(
-    verifiedIds,
-    'sent',
-    id => cache.getSummary(id)?.sizeBytes,
-  );
-  const sentIds = ledger.getIds('sent');
-  const changeLabels =
-    action.destination === 'trash' ? trashMessages : archiveMessages;
-  const missingIds = await changeLabels(mailApi, sentIds);
-  cache.markRemoved(sentIds);
-  await ledger.setStatus(missingIds, 'skipped');
-  await ledger.setStatus(ledger.getIds('sent'), 'moved');
+  const untouchedIds = new Set(ledger.getIds('queued'));
+  for (const ids of splitIntoRequests(verifiedIds)) {
+    await ledger.setStatus(ids, 'sent', id => cache.getSummary(id)?.sizeBytes);
+    try {
+      const response = await catchNotFound(requestMove(mailApi, action, ids));
+      cache.markRemoved(ids);
+      await ledger.setStatus(ids, response === null ? 'skipped' : 'moved');
+    } catch (error) {
+      if (isRefusal(error)) {
+        await ledger.setStatus(
+          ids.filter(id => untouchedIds.has(id)),
+          'queued',
+        );
+      }
+      throw error;
+    }
+  }
   updateActionCounts(store, action.id, ledger);
 };
 
@@ -36,6 +46,7 @@ const archiveEarly = async (
 ): Promise<void> => {
   await ledger.setStatus(ids, 'archivedEarly');
   updateAction(store, action.id, { isArchivedEarly: true });
+  await store.saveState();
   await archiveMessages(mailApi, ids);
   cache.markRemoved(ids);
 };
@@ -48,7 +59,7 @@ const moveSenderMessages = async (context: ActionContext): Promise<void> => {
     ? refreshSnapshot(context, context.mailApi)
     : context.runPaced(mailApi => refreshSnapshot(context, mailApi)));
   if (ledger.getIds('sent').length > 0) {
-    await sendLabelChange(context, []);
+    await moveVerifiedMessages(context, ledger.getIds('sent'));
   }
 
   const unverifiedIds = ledger.getIds('queued', 'archivedEarly');
@@ -64,14 +75,15 @@ const moveSenderMessages = async (context: ActionContext): Promise<void> => {
     ...unverifiedIds.filter(id => !cachedIds.has(id)),
   ];
   const chunkSize = status.isForeground ? CHUNK_SIZE : BACKGROUND_CHUNK_SIZE;
+  const readErrors: unknown[] = [];
   for (const chunk of splitIntoChunks(orderedIds, chunkSize)) {
-    const { verifiedIds, ...rejections } = await verifyMessages(
-      context,
-      chunk,
-      cachedIds,
-    );
-    await skipMessages(context, rejections);
-    await sendLabelChange(context, verifiedIds);
+    const verification = await verifyMessages(context, chunk, cachedIds);
+    await skipMessages(context, verification);
+    await moveVerifiedMessages(context, verification.verifiedIds);
+    readErrors.push(...verification.readErrors);
+  }
+  if (readErrors.length > 0) {
+    throw readErrors[0];
   }
 };
 
@@ -79,4 +91,4 @@ const moveSenderMessages = async (context: ActionContext): Promise<void> => {
 export const moveMessages = (context: ActionContext): Promise<void> =>
   context.action.scope === 'bulk'
     ? moveSenderMessages(context)
-    : sendLabelChange(context, context.ledger.getIds('queued'));
+    : moveVerifiedMessages(context, context.ledger.getIds('queued', 'sent'));

@@ -1,11 +1,15 @@
 import type { MailApi } from '../../api/MailApi';
 import type { ActionContext } from './ActionContext';
-import { getSenderQuery, listIds } from './mailboxLookups';
+import {
+  buildEligibleRequest,
+  findListedIds,
+  getSenderQuery,
+} from './mailboxLookups';
 import { skipMessages } from './skipMessages';
 
 /**
- * Lists the sender's unstarred inbox mail once more, and skips the action's
- * messages that have been starred or moved since the scan. Returns the list.
+ * Skips the action's messages that have been starred or moved since the scan.
+ * Returns those that are still unstarred and in the inbox.
  */
 export const refreshSnapshot = async (
   context: ActionContext,
@@ -16,31 +20,35 @@ export const refreshSnapshot = async (
   if (query === null) {
     return new Set();
   }
-  const eligibleIds = await listIds(mailApi, {
-    labelIds: ['INBOX'],
-    query: `${query} -is:starred`,
+  const eligibleIds = await findListedIds(
+    mailApi,
+    buildEligibleRequest(query),
+    ledger.getIds('queued', 'archivedEarly', 'sent'),
+  );
+  const queuedIds = ledger.getIds('queued').filter(id => !eligibleIds.has(id));
+  const sentIds = ledger.getIds('sent').filter(id => !eligibleIds.has(id));
+  const starredIds = await findListedIds(
+    mailApi,
+    { labelIds: ['INBOX', 'STARRED'], query },
+    [...queuedIds, ...sentIds],
+  );
+  // A delete that was applied left its mail in Trash, so the user moved these.
+  const isPlainDelete =
+    action.destination === 'trash' && !action.isArchivedEarly;
+  const archivedIds = await findListedIds(
+    mailApi,
+    { query },
+    isPlainDelete ? sentIds : [],
+  );
+  // The search can miss a message that is on the card because of its header, so
+  // verification decides on those.
+  const unlistedIds = queuedIds.filter(id => !cache.getSummary(id));
+
+  await skipMessages(context, {
+    starredIds: [...starredIds],
+    removedIds: [...archivedIds, ...unlistedIds].filter(
+      id => !starredIds.has(id),
+    ),
   });
-  const unlistedIds = ledger
-    .getIds('queued', 'sent')
-    .filter(id => !eligibleIds.has(id));
-  if (unlistedIds.length > 0) {
-    const starredIds = await listIds(mailApi, {
-      labelIds: ['INBOX', 'STARRED'],
-      query,
-    });
-    await skipMessages(context, {
-      starredIds: unlistedIds.filter(id => starredIds.has(id)),
-      // The search can miss a message that is on the card because of its
-      // header, so verification decides on those.
-      goneIds: ledger
-        .getIds('queued')
-        .filter(
-          id =>
-            !eligibleIds.has(id) &&
-            !starredIds.has(id) &&
-            !cache.getSummary(id),
-        ),
-    });
-  }
   return eligibleIds;
 };

@@ -11,6 +11,10 @@ export interface OpenAction {
   ledger: ActionLedger;
 }
 
+/** The ids that an action keeps off the cards while it is unsettled. */
+export const getClaimedIds = ({ action, ledger }: OpenAction): string[] =>
+  ledger.getOwnedIds().concat(action.keptMessageId ?? []);
+
 const transferMessages = async (
   older: ActionContext,
   ids: Set<string>,
@@ -46,10 +50,7 @@ export const resolveOverlap = async (
   if (older.action.failureCount === 0) {
     return;
   }
-  const newerIds = new Set([
-    ...newer.ledger.getOwnedIds(),
-    newer.action.keptMessageId,
-  ]);
+  const newerIds = new Set(getClaimedIds(newer));
   const sharedIds = older.ledger.getOwnedIds().filter(id => newerIds.has(id));
   if (sharedIds.length > 0) {
     await mutex.runExclusive(() =>

@@ -17,8 +17,12 @@ export const restoreMessages = async (
   const trashedIds = ids.filter(isTrashedByAction);
   const archivedIds = ids.filter(id => !isTrashedByAction(id));
 
-  const existingIds = await findIdsInLocation(context, ids, 'anywhere');
   const allMailIds = await findIdsInLocation(context, archivedIds, 'allMail');
+  const existingIds = await findIdsInLocation(
+    context,
+    ids.filter(id => !allMailIds.has(id)),
+    'anywhere',
+  );
 
   // Ids that the search missed are sent too: a search must not cost a restore.
   await unarchiveMessages(

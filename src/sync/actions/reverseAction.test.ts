@@ -49,6 +49,41 @@ describe('undo', () => {
     expect(app.mailbox.getInboxIds()).toHaveLength(250);
   });
 
+  it.each([
+    ['puts its card on top when it is quick', 0, 'news@shop.example'],
+    [
+      'leaves the top card alone when it is slow',
+      4000,
+      'loans@library.example',
+    ],
+  ])('%s', async (_, delayMs, expectedAddress) => {
+    const app = await startScannedRuntime({
+      messages: [
+        buildShopMail(12),
+        { from: 'loans@library.example', count: 3 },
+      ],
+    });
+    await completeAction(app, 'archive');
+    app.google.faults.add({
+      kind: 'latency',
+      method: 'messages.batchModify',
+      delayMs,
+    });
+    await completeUndo(app);
+    await app.advanceBy(1000);
+    expect(getTopCard(app).fromAddress).toBe(expectedAddress);
+  });
+
+  it('does not list the sender’s whole archive', async () => {
+    const app = await startScannedRuntime({
+      messages: [buildShopMail(3), buildShopMail(5000, { labelIds: [] })],
+    });
+    await completeAction(app, 'archive');
+    const listCount = app.google.getRequests('messages.list').length;
+    await completeUndo(app);
+    expect(app.google.getRequests('messages.list')).toHaveLength(listCount + 1);
+  });
+
   it('survives a restart', async () => {
     const { app } = await completeShopAction('delete');
     app.network.setOnline(false);

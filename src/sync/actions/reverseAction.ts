@@ -6,6 +6,7 @@ import { removeSenderFilter } from './senderFilter';
 /** Undoes whatever an action has done so far. It is safe to repeat. */
 export const reverseAction = async (context: ActionContext): Promise<void> => {
   const { ledger } = context;
+  await removeSenderFilter(context);
   await removeKeptRecords(context);
   const { restoredIds, unrestorableIds } = await restoreMessages(
     context,
@@ -13,5 +14,4 @@ export const reverseAction = async (context: ActionContext): Promise<void> => {
   );
   await ledger.setStatus(restoredIds, 'restored');
   await ledger.setStatus(unrestorableIds, 'unrestorable');
-  await removeSenderFilter(context);
 };

@@ -68,6 +68,17 @@ describe('the filter of an unsubscribe', () => {
     ]);
   });
 
+  it('is created after a transient error', async () => {
+    const app = await startShopRuntime();
+    app.google.faults.add({
+      kind: 'preconditionFailed',
+      method: 'filters.create',
+      count: 1,
+    });
+    await completeUnsubscribe(app);
+    expect(app.mailbox.filters).toHaveLength(1);
+  });
+
   it('is deleted by undo although its response was lost', async () => {
     const app = await startShopRuntime();
     app.google.faults.add({ kind: 'responseLost', method: 'filters.create' });

@@ -1,7 +1,9 @@
+import { BACKOFF_DELAYS_MS } from '../../api/quota/MailGateway';
+import { selectRecentAction } from '../../store/selectors/actionSelectors';
 import type { Action } from '../../types/action';
 import { getFailureKind } from '../../types/failure';
 import type { GmailFilter, GmailFilterCriteria } from '../../types/mail';
-import { selectRecentAction } from '../../store/selectors/actionSelectors';
+import { sleep } from '../../utils/sleep';
 import type { ActionContext } from './ActionContext';
 import { isInterruption } from './failurePolicy';
 import { findSimilarSenders } from './findSimilarSenders';
@@ -38,6 +40,40 @@ const buildCriteria = async (
     : { from };
 };
 
+const requestFilter = async (
+  context: ActionContext,
+  criteria: GmailFilterCriteria,
+  [retryDelayMs, ...laterDelaysMs]: number[],
+): Promise<FilterFields> => {
+  const { mailApi, clock, signal } = context;
+  try {
+    return {
+      filterResult: 'created',
+      filterId: await mailApi.createFilter(criteria),
+    };
+  } catch (error) {
+    if (isInterruption(error)) {
+      throw error;
+    }
+    if (getFailureKind(error) === 'duplicate_filter') {
+      return { filterResult: 'already_exists', filterCriteria: null };
+    }
+    // An error response does not prove that Gmail created nothing.
+    const filterId = findFilterId(await mailApi.listFilters(), criteria);
+    if (filterId) {
+      return { filterResult: 'created', filterId };
+    }
+    if (
+      getFailureKind(error) !== 'server_error' ||
+      retryDelayMs === undefined
+    ) {
+      return { filterResult: 'failed', filterCriteria: null };
+    }
+    await sleep(clock, retryDelayMs, signal);
+    return requestFilter(context, criteria, laterDelaysMs);
+  }
+};
+
 /** Stored `filterCriteria` mean that a filter with those criteria is ours. */
 const createFilter = async (context: ActionContext): Promise<FilterFields> => {
   const { action, mailApi, store } = context;
@@ -59,24 +95,7 @@ const createFilter = async (context: ActionContext): Promise<FilterFields> => {
 
   updateAction(store, action.id, { filterCriteria });
   await store.saveState();
-  try {
-    return {
-      filterResult: 'created',
-      filterId: await mailApi.createFilter(filterCriteria),
-    };
-  } catch (error) {
-    if (isInterruption(error)) {
-      throw error;
-    }
-    if (getFailureKind(error) === 'duplicate_filter') {
-      return { filterResult: 'already_exists', filterCriteria: null };
-    }
-    // An error response does not prove that Gmail created nothing.
-    const filterId = findFilterId(await mailApi.listFilters(), filterCriteria);
-    return filterId
-      ? { filterResult: 'created', filterId }
-      : { filterResult: 'failed', filterCriteria: null };
-  }
+  return requestFilter(context, filterCriteria, BACKOFF_DELAYS_MS);
 };
 
 /** A failure here is recorded as this step's result and does not fail the action. */

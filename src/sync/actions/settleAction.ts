@@ -12,6 +12,9 @@ import type { OpenAction } from './resolveOverlap';
 /** After this many failures, only History offers Retry. */
 const MAX_TOAST_RETRIES = 3;
 
+/** A card that returns later must not replace the one that the user is deciding on. */
+const MAX_PROMOTION_DELAY_MS = 2500;
+
 const getSettledAction = (
   { action, ledger }: OpenAction,
   failure: FailureKind | null,
@@ -76,14 +79,17 @@ export const settleAction = (
 ): void => {
   const { action: previous, ledger } = openAction;
   const current = getSettledAction(openAction, failure);
-  const isUndone = current.state === 'undone';
-  if (isUndone) {
+  const { lastUndoRequest } = store.getState().activity;
+  const isCardAwaited =
+    current.state === 'undone' &&
+    lastUndoRequest?.actionId === current.id &&
+    clock.now() - lastUndoRequest.requestedAtMs <= MAX_PROMOTION_DELAY_MS;
+  if (isCardAwaited) {
     store.dispatch(cardReturned(current));
   }
   // The cards return first, so that the inbox never looks empty and settled.
   cache.releaseMessages(current.id);
-  // A failure comes unannounced, so its card must not appear under a finger.
-  if (isUndone) {
+  if (isCardAwaited) {
     cache.promoteCard(ledger.getIds('queued', 'restored'));
   }
   store.dispatch(

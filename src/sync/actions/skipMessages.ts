@@ -3,7 +3,7 @@ import { unarchiveMessages } from './labelChanges';
 
 export interface Rejections {
   /** No longer in the inbox, through no doing of this action. */
-  goneIds: string[];
+  removedIds: string[];
   starredIds: string[];
   /** Sent by another address. */
   mismatchedIds: string[];
@@ -12,20 +12,20 @@ export interface Rejections {
 /** Takes messages out of the action, and puts back those archived early. */
 export const skipMessages = async (
   { action, ledger, mailApi, cache }: ActionContext,
-  { goneIds = [], starredIds = [], mismatchedIds = [] }: Partial<Rejections>,
+  { removedIds = [], starredIds = [], mismatchedIds = [] }: Partial<Rejections>,
 ): Promise<void> => {
-  const stayingIds = new Set([...starredIds, ...mismatchedIds]);
+  const retainedIds = new Set([...starredIds, ...mismatchedIds]);
   const returningIds = ledger
     .getIds('archivedEarly')
-    .filter(id => stayingIds.has(id));
+    .filter(id => retainedIds.has(id));
   await unarchiveMessages(mailApi, returningIds);
 
-  const skippedIds = [...stayingIds, ...goneIds];
+  const skippedIds = [...retainedIds, ...removedIds];
   if (skippedIds.length > 0) {
     await ledger.setStatus(skippedIds, 'skipped');
     cache.markRestored(returningIds);
     cache.markStarred(starredIds);
-    cache.markRemoved(goneIds);
+    cache.markRemoved(removedIds);
     cache.releaseMessages(action.id, skippedIds);
   }
 };

@@ -1,40 +1,66 @@
 import { verificationAdvanced } from '../../store/slices/activitySlice';
 import type { MessageSummary } from '../../types/mail';
 import type { ActionContext } from './ActionContext';
+import { isInterruption } from './failurePolicy';
 import {
+  buildEligibleRequest,
   catchNotFound,
+  findListedIds,
   getSenderQuery,
   isInTrashOrSpam,
-  listIds,
 } from './mailboxLookups';
 import type { Rejections } from './skipMessages';
 
-/** Stars are listed again if the labels were read longer ago than this. */
+/** Labels that were read longer ago than this are checked again. */
 const MAX_LABEL_AGE_MS = 5000;
+/** More unreadable messages than this in one chunk mean an outage. */
+const MAX_READ_ERROR_COUNT = 2;
 
-type Verdict = 'verified' | 'gone' | 'starred' | 'mismatched';
+type VerificationResult =
+  | 'verified'
+  | 'removed'
+  | 'starred'
+  | 'mismatched'
+  | 'unreadable';
+
+interface Verification extends Rejections {
+  verifiedIds: string[];
+  readErrors: unknown[];
+}
 
 const checkLabels = (
   { labelIds }: MessageSummary,
   isArchivedEarly: boolean,
-): Verdict | null => {
+): VerificationResult | null => {
   if (
     isInTrashOrSpam(labelIds) ||
     !(isArchivedEarly || labelIds.includes('INBOX'))
   ) {
-    return 'gone';
+    return 'removed';
   }
   return labelIds.includes('STARRED') ? 'starred' : null;
 };
 
-const listStarredIds = ({
-  action,
-  mailApi,
-}: ActionContext): Promise<Set<string>> =>
-  listIds(mailApi, {
-    labelIds: ['STARRED'],
-    query: getSenderQuery(action) ?? undefined,
-  });
+/** Returns those of `ids` that a search now shows as starred or moved. */
+const findChangedIds = async (
+  { action, mailApi }: ActionContext,
+  ids: string[],
+  archivedEarlyIds: Set<string>,
+): Promise<string[]> => {
+  const query = getSenderQuery(action) ?? '';
+  const inboxIds = ids.filter(id => !archivedEarlyIds.has(id));
+  const eligibleIds = await findListedIds(
+    mailApi,
+    buildEligibleRequest(query),
+    inboxIds,
+  );
+  const starredIds = await findListedIds(
+    mailApi,
+    { labelIds: ['STARRED'], query },
+    ids.filter(id => archivedEarlyIds.has(id)),
+  );
+  return [...inboxIds.filter(id => !eligibleIds.has(id)), ...starredIds];
+};
 
 /**
  * Checks the From address and the labels of each message. `cachedIds` need no
@@ -44,57 +70,75 @@ export const verifyMessages = async (
   context: ActionContext,
   ids: string[],
   cachedIds: Set<string>,
-): Promise<Rejections & { verifiedIds: string[] }> => {
+): Promise<Verification> => {
   const { action, ledger, cache, clock, store, signal } = context;
   const archivedEarlyIds = new Set(ledger.getIds('archivedEarly'));
-  const verdictById = new Map<string, Verdict>();
+  const resultById = new Map<string, VerificationResult>();
+  const readErrors: unknown[] = [];
   const startedAtMs = clock.now();
 
-  const checkSender = (summary: MessageSummary): Verdict =>
+  const getIds = (result: VerificationResult): string[] =>
+    ids.filter(id => resultById.get(id) === result);
+
+  const checkSender = (summary: MessageSummary): VerificationResult =>
     summary.fromAddress === action.senderAddress ? 'verified' : 'mismatched';
 
-  const verifyMessage = async (id: string): Promise<Verdict> => {
-    const cachedSummary = cachedIds.has(id) && cache.getSummary(id);
-    if (cachedSummary) {
-      return checkSender(cachedSummary);
+  const readAndCheckMessage = async (
+    id: string,
+  ): Promise<VerificationResult> => {
+    try {
+      const summary = await catchNotFound(
+        context.runPaced(mailApi => mailApi.getMessageSummary(id)),
+      );
+      if (summary === null) {
+        return 'removed';
+      }
+      cache.recordSummary(summary);
+      return (
+        checkLabels(summary, archivedEarlyIds.has(id)) ?? checkSender(summary)
+      );
+    } catch (error) {
+      if (isInterruption(error) || readErrors.length === MAX_READ_ERROR_COUNT) {
+        throw error;
+      }
+      readErrors.push(error);
+      return 'unreadable';
     }
-    const summary = await catchNotFound(
-      context.runPaced(mailApi => mailApi.getMessageSummary(id)),
-    );
+  };
+
+  const verifyMessage = async (id: string): Promise<void> => {
+    resultById.set(id, await readAndCheckMessage(id));
     if (!signal.aborted) {
       store.dispatch(
         verificationAdvanced({
           actionId: action.id,
-          verifiedCount: verdictById.size + 1,
+          verifiedCount: resultById.size,
         }),
       );
     }
-    if (summary === null) {
-      return 'gone';
-    }
-    cache.recordSummary(summary);
-    return (
-      checkLabels(summary, archivedEarlyIds.has(id)) ?? checkSender(summary)
-    );
   };
 
-  await Promise.all(
-    ids.map(async id => verdictById.set(id, await verifyMessage(id))),
-  );
-
-  const getIds = (verdict: Verdict): string[] =>
-    ids.filter(id => verdictById.get(id) === verdict);
+  for (const id of ids) {
+    const summary = cachedIds.has(id) && cache.getSummary(id);
+    if (summary) {
+      resultById.set(id, checkSender(summary));
+    }
+  }
+  await Promise.all(ids.filter(id => !resultById.has(id)).map(verifyMessage));
 
   if (clock.now() - startedAtMs > MAX_LABEL_AGE_MS) {
-    const starredIds = await listStarredIds(context);
-    getIds('verified')
-      .filter(id => starredIds.has(id))
-      .forEach(id => verdictById.set(id, 'starred'));
+    const changedIds = await findChangedIds(
+      context,
+      getIds('verified'),
+      archivedEarlyIds,
+    );
+    await Promise.all(changedIds.map(verifyMessage));
   }
   return {
     verifiedIds: getIds('verified'),
-    goneIds: getIds('gone'),
+    removedIds: getIds('removed'),
     starredIds: getIds('starred'),
     mismatchedIds: getIds('mismatched'),
+    readErrors,
   };
 };

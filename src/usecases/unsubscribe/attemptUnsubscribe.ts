@@ -10,7 +10,9 @@ import type { AppThunk } from '../AppThunk';
 import { recordUnsubscribeResult } from './recordUnsubscribeResult';
 
 const getFailureResult = (error: unknown): UnsubscribeResult =>
-  getFailureKind(error) === 'timeout' ? 'timed_out' : 'failed';
+  ['timeout', 'network'].includes(getFailureKind(error))
+    ? 'unanswered'
+    : 'failed';
 
 /** Tries one method, once. A web page reports its result through the browser. */
 export const attemptUnsubscribe =
@@ -30,13 +32,17 @@ export const attemptUnsubscribe =
       dispatch(promptOpened({ ...attempt, kind: 'page' }));
       return;
     }
-    const result = await (method.method === 'one-click'
-      ? unsubscribeApi
-          .postOneClick(method.url)
-          .then(() => 'unsubscribed' as const, getFailureResult)
-      : worker
+    const sendRequest = async (): Promise<UnsubscribeResult> => {
+      if (method.method === 'mailto') {
+        await worker
           .createInteractiveClient()
-          .sendMessage({ ...method, from: account.email })
-          .then(() => 'request_sent' as const, getFailureResult));
+          .sendMessage({ ...method, from: account.email });
+        return 'request_sent';
+      }
+      // A redirect can lead to a page that still asks for a confirmation.
+      const { isRedirected } = await unsubscribeApi.postOneClick(method.url);
+      return isRedirected ? 'request_sent' : 'unsubscribed';
+    };
+    const result = await sendRequest().catch(getFailureResult);
     await dispatch(recordUnsubscribeResult(attempt, result));
   };

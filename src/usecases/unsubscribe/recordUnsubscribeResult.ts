@@ -21,7 +21,7 @@ export const recordUnsubscribeResult =
     if (!action || action.isUndoRequested) {
       return;
     }
-    if (unsubscribeResult === 'failed' || unsubscribeResult === 'timed_out') {
+    if (unsubscribeResult === 'failed' || unsubscribeResult === 'unanswered') {
       const [method, ...fallbackMethods] = attempt.fallbackMethods;
       dispatch(
         method
