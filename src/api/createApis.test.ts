@@ -2,7 +2,10 @@ import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { createApis } from './createApis';
 
 /** A status and body, or the code of an error without a response. */
-type Outcome = { status: number; data?: unknown } | 'ETIMEDOUT' | 'ERR_NETWORK';
+type Outcome =
+  | { status: number; data?: unknown; responseURL?: string }
+  | 'ETIMEDOUT'
+  | 'ERR_NETWORK';
 
 const TOKENS = { accessToken: 'token', expiresInSeconds: 3600 };
 const LEAVE_URL = 'https://shop.example/leave';
@@ -19,8 +22,15 @@ const createFixture = (...outcomes: Outcome[]) => {
       if (typeof outcome === 'string') {
         throw new AxiosError(config.url, outcome, config);
       }
-      const { status, data } = outcome;
-      const response = { status, data, statusText: '', headers: {}, config };
+      const { status, data, responseURL } = outcome;
+      const response = {
+        status,
+        data,
+        statusText: '',
+        headers: {},
+        config,
+        request: { responseURL },
+      };
       if (!config.validateStatus?.(status)) {
         throw new AxiosError(config.url, undefined, config, {}, response);
       }
@@ -87,6 +97,20 @@ describe('authApi', () => {
 });
 
 describe('unsubscribeApi', () => {
+  test.each([
+    [LEAVE_URL, false],
+    ['https://shop.example/confirm', true],
+  ])(
+    'reports a response from %s as isRedirected %s',
+    async (responseURL, isRedirected) => {
+      const { unsubscribeApi } = createFixture({ status: 200, responseURL });
+
+      expect(await unsubscribeApi.postOneClick(LEAVE_URL)).toEqual({
+        isRedirected,
+      });
+    },
+  );
+
   test('posts the one-click form and accepts any 2xx', async () => {
     const { unsubscribeApi, requests } = createFixture({ status: 202 });
 

@@ -56,6 +56,19 @@ describe('the early archive offer', () => {
   });
 });
 
+test('a reset asks again when mail that was archived early cannot be put back', async () => {
+  const app = await swipeLargeCard();
+  await pressButton('Clear my inbox now');
+  await app.setOnline(false);
+  await openTab('Settings');
+  await pressButton('Reset game data');
+  await pressButton('Reset my game');
+  expect(
+    screen.getByText(/If you continue, it stays in All Mail/),
+  ).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Continue anyway' })).toBeVisible();
+});
+
 describe('the progress sheet', () => {
   const openAfterFirstChunk = async () => {
     const app = await swipeLargeCard(200);
