@@ -32,7 +32,7 @@ interface SimulationContext {
   random: SeededRandom;
 }
 
-interface Player {
+export interface Player {
   game: GameState;
   /** Oldest first. */
   actions: Action[];

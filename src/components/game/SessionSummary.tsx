@@ -14,6 +14,9 @@ import { BodyText } from '../ui/BodyText';
 import { Panel } from '../ui/Panel';
 import { PixelText } from '../ui/PixelText';
 
+/** A session of one action would otherwise read 0:00. */
+const MIN_DURATION_MS = 1000;
+
 interface SessionTotalProps {
   value: string;
   label: string;
@@ -53,6 +56,7 @@ export const SessionSummary = (): ReactElement | null => {
   ) {
     return null;
   }
+  const durationMs = Math.max(MIN_DURATION_MS, getSessionDurationMs(session));
   return (
     <Panel style={styles.panel}>
       <SessionTotal
@@ -65,7 +69,7 @@ export const SessionSummary = (): ReactElement | null => {
         color={colors.points}
       />
       <SessionTotal
-        value={formatMinutesAndSeconds(getSessionDurationMs(session))}
+        value={formatMinutesAndSeconds(durationMs)}
         label={t('game.session.minutes')}
       />
     </Panel>
