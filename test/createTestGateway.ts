@@ -12,8 +12,7 @@ import { GOOGLE_ENDPOINTS } from '../src/config/endpoints';
 const EMAIL = 'owner@example.com';
 const TIMEOUT_MS = 600_000;
 
-export interface TestGatewayOptions
-  extends Pick<FakeGoogleOptions, 'latencyMs'> {
+interface TestGatewayOptions extends Pick<FakeGoogleOptions, 'latencyMs'> {
   messages?: MessageSpec[];
   onAccessRefused?(): void;
 }
@@ -28,11 +27,20 @@ export const createTestGateway = ({
   const google = new GoogleState({ clock, latencyMs });
   const { mailbox } = google.addAccount({ email: EMAIL, messages });
   const issueToken = async () => google.issueAccessToken(EMAIL);
-  const mailApi = createGmailClient(
+  const gmailClient = createGmailClient(
     GOOGLE_ENDPOINTS.gmailUrl,
     { getAccessToken: issueToken, renewAccessToken: issueToken },
     createInProcessAdapter(google),
   );
+  /** Header reads of these ids reject without reaching fake Google. */
+  const readErrorById = new Map<string, Error>();
+  const mailApi = {
+    ...gmailClient,
+    getMessageSummary: (id: string) =>
+      readErrorById.has(id)
+        ? Promise.reject(readErrorById.get(id))
+        : gmailClient.getMessageSummary(id),
+  };
 
   const advanceUntilSettled = async <Result>(promise: Promise<Result>) => {
     let isSettled = false;
@@ -44,5 +52,12 @@ export const createTestGateway = ({
   };
 
   const gateway = new MailGateway({ mailApi, clock, onAccessRefused });
-  return { clock, google, mailbox, gateway, advanceUntilSettled };
+  return {
+    clock,
+    google,
+    mailbox,
+    gateway,
+    readErrorById,
+    advanceUntilSettled,
+  };
 };

@@ -116,7 +116,7 @@ export class InboxIndex {
     const message = this.getOrCreateMessage(id);
     const sender = fromAddress ? this.getOrCreateSender(fromAddress) : null;
     if (sender && sender !== message.sender) {
-      message.sender?.lookAlikes.add(sender);
+      message.sender?.similarSenders.add(sender);
       this.expireOutdatedCount(sender);
     }
     this.updateMessage(message, {
@@ -145,11 +145,24 @@ export class InboxIndex {
   /** Forgets which mail matches the query. Senders and headers stay cached. */
   resetQueryMatches(): void {
     this.messageById.forEach(message =>
-      this.updateMessage(message, { matchesQuery: false, listIndex: null }),
+      this.updateMessage(message, { isQueryMatch: false, listIndex: null }),
     );
     this.senderByAddress.forEach(sender =>
       this.updateSender(sender, { isCounted: false }),
     );
+  }
+
+  resetUnreadableMessages(): void {
+    [...this.messageById.values()]
+      .filter(message => message.isUnreadable)
+      .forEach(message => this.updateMessage(message, { isUnreadable: false }));
+  }
+
+  /** Returns the senders that are reviewed one by one to BULK. */
+  resetIndividualReviews(): void {
+    [...this.senderByAddress.values()]
+      .filter(sender => sender.reviewRevision > 0)
+      .forEach(sender => this.updateSender(sender, { reviewRevision: 0 }));
   }
 
   setShowsAllInSolo(showsAllInSolo: boolean): void {

@@ -8,7 +8,7 @@ import {
 import { RankedSet, type Rank } from './RankedSet';
 
 /** A sender with more goes last: its count is unreliable and slow to correct. */
-const MAX_LOOK_ALIKE_COUNT = 5;
+const MAX_SIMILAR_SENDER_COUNT = 5;
 
 const setMembership = <Item>(
   items: Set<Item>,
@@ -48,15 +48,15 @@ export class InboxRanking {
     const { id, sender, searchIndex, sampleRank, isStarred } = message;
     const listIndex = message.listIndex ?? -1;
     const isOnListedPage = isUnreviewed(message) && listIndex >= 0;
-    const needsSender = isOnListedPage && !isAttributed(message);
+    const isUnattributed = isOnListedPage && !isAttributed(message);
     setMembership(this.listedMessages, message, isOnListedPage);
     this.unattributedByDate.setRank(
       message,
-      needsSender ? [0, listIndex, id] : null,
+      isUnattributed ? [0, listIndex, id] : null,
     );
     this.unattributedSample.setRank(
       message,
-      needsSender ? [0, sampleRank, id] : null,
+      isUnattributed ? [0, sampleRank, id] : null,
     );
 
     if (sender && sender.reviewRevision > 0 && isUnreviewed(message)) {
@@ -87,7 +87,7 @@ export class InboxRanking {
     // Without a search, the count is known only when the scan ends.
     const isDeferred =
       (!isCounted && sender.searchQuery === null) ||
-      sender.lookAlikes.size > MAX_LOOK_ALIKE_COUNT;
+      sender.similarSenders.size > MAX_SIMILAR_SENDER_COUNT;
     const rank: Rank = [Number(isDeferred), -groupMessages.size, address];
     const bulkCount = isBulkSender(sender) ? groupMessages.size : 0;
     this.bulkSenders.setRank(sender, bulkCount > 0 ? rank : null);

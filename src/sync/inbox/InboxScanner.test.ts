@@ -43,7 +43,7 @@ const MESSAGES = [
   buildMail('bank'),
 ];
 
-it('deals each inbox message exactly once, whatever happened before', async () => {
+it('puts each inbox message on exactly one card, whatever happened before', async () => {
   const step = fc.tuple(
     fc.constantFrom(...Object.keys(OPERATIONS)),
     fc.constantFrom(0, 50, 150, 1000),
@@ -62,14 +62,14 @@ it('deals each inbox message exactly once, whatever happened before', async () =
         await inbox.rescanInbox();
 
         const expectedIds = inbox.mailbox.getInboxIds();
-        const dealtIds: string[] = [];
+        const swipedIds: string[] = [];
         while (!inbox.getDeck().isExhausted) {
           const { messageIds } = inbox.getTopCard();
-          dealtIds.push(...messageIds);
+          swipedIds.push(...messageIds);
           inbox.archiveMessages(messageIds);
           await inbox.finishScan();
         }
-        expect(dealtIds.sort()).toEqual(expectedIds.sort());
+        expect(swipedIds.sort()).toEqual(expectedIds.sort());
       },
     ),
     { seed: 1, numRuns: 60 },

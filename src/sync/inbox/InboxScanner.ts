@@ -6,7 +6,6 @@ import { createInboxCache } from './createInboxCache';
 import { DECK_SIZE, DeckBuilder } from './DeckBuilder';
 import type { InboxCache } from './InboxCache';
 import { InboxIndex, type InboxIndexOptions } from './InboxIndex';
-import { SCAN_MESSAGE_LIMIT } from './listInbox';
 import { loadWholeSenderGroup } from './loadWholeSenderGroup';
 import { ScanController } from './ScanController';
 
@@ -60,7 +59,7 @@ export class InboxScanner {
     this.cache = createInboxCache(this.index, {
       onCardsChange: () => this.refreshDeck(),
       onSummaryRecord: () => this.handleProgress(),
-      onInboxChange: needsList => this.handleInboxChange(needsList),
+      onInboxChange: isListRequired => this.handleInboxChange(isListRequired),
       onPromote: ids => this.promoteCard(ids),
     });
     this.deck = { ...this.buildDeck(), scanStatus: 'idle' };
@@ -83,7 +82,7 @@ export class InboxScanner {
       this.index.resetQueryMatches();
     }
     if (hasNewMode || hasNewQuery) {
-      this.mode = settings.mode;
+      this.applyChosenMode();
     }
     if (settings.showsAllInSolo !== previous.showsAllInSolo) {
       this.applySoloSetting();
@@ -104,7 +103,7 @@ export class InboxScanner {
 
   /** Drops an automatic mode switch, and lists the inbox again. */
   restoreChosenMode(): void {
-    this.mode = this.settings.mode;
+    this.applyChosenMode();
     this.rescan();
   }
 
@@ -140,6 +139,13 @@ export class InboxScanner {
     }
   }
 
+  private applyChosenMode(): void {
+    this.mode = this.settings.mode;
+    if (this.mode === 'bulk') {
+      this.index.resetIndividualReviews();
+    }
+  }
+
   private applySoloSetting(): void {
     const { mode, showsAllInSolo } = this.settings;
     this.index.setShowsAllInSolo(showsAllInSolo);
@@ -160,8 +166,8 @@ export class InboxScanner {
     this.refreshDeck();
   }
 
-  private handleInboxChange(needsList: boolean): void {
-    if (this.scan.run && needsList) {
+  private handleInboxChange(isListRequired: boolean): void {
+    if (this.scan.run && isListRequired) {
       this.startScan();
     } else if (this.scan.run) {
       void this.scan.inboxTotal.refreshCount();
@@ -192,25 +198,10 @@ export class InboxScanner {
   /** Starts the next requests, or the next scan when the cards run out. */
   private continueScan(): void {
     const sources = this.deckBuilder.getNextSources(this.mode);
-    const { listedMessages } = this.index.ranking;
-    const canListMore =
-      this.hasUnlistedMail() && listedMessages.size < SCAN_MESSAGE_LIMIT;
-    if (
-      this.scan.run?.isFinished &&
-      canListMore &&
-      sources.length < DECK_SIZE
-    ) {
+    if (this.scan.run?.canListMore && sources.length < DECK_SIZE) {
       this.startScan();
     }
     this.scan.run?.startTasks(this.mode, sources);
-  }
-
-  private hasUnlistedMail(): boolean {
-    const { ranking, unreviewedCount } = this.index;
-    return (
-      this.scan.run?.isTruncated ||
-      unreviewedCount > ranking.listedMessages.size
-    );
   }
 
   private isModeEmpty(mode: Mode): boolean {
@@ -262,7 +253,7 @@ export class InboxScanner {
       bulkMessageCount: ranking.bulkMessageCount,
       soloMessageCount: ranking.soloMessages.size,
       scanStatus,
-      scanFailure: scan.failure,
+      scanFailure: scan.getFailure(),
       listedCount,
       attributedCount: listedCount - ranking.unattributedByDate.size,
       inboxTotal: scan.inboxTotal.currentCount,

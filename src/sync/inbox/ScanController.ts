@@ -25,7 +25,7 @@ export class ScanController {
   readonly inboxTotal: InboxTotal;
   run: ScanRun | null = null;
   /** Stays set during an automatic retry, until Gmail answers. */
-  failure: FailureKind | null = null;
+  private failure: FailureKind | null = null;
   private retryDelayMs = FIRST_RETRY_DELAY_MS;
   private cancelRetry?: CancelTimer;
 
@@ -47,6 +47,13 @@ export class ScanController {
     this.retryDelayMs = FIRST_RETRY_DELAY_MS;
   }
 
+  /** An unreadable message is reported once the rest of the scan is done. */
+  getFailure(): FailureKind | null {
+    return this.run?.isFinished
+      ? this.run.readFailures[0] ?? null
+      : this.failure;
+  }
+
   /** `isCardLoading`: the deck is empty only because details are still missing. */
   getStatus(isCardLoading: boolean): ScanStatus {
     if (this.failure && !isConnectionFailure(this.failure)) {
@@ -56,7 +63,7 @@ export class ScanController {
       return 'paused';
     }
     if (this.run.isFinished && !isCardLoading) {
-      return 'finished';
+      return this.run.readFailures.length > 0 ? 'failed' : 'finished';
     }
     return this.run.isWaitingForQuota ? 'waitingForQuota' : 'scanning';
   }

@@ -10,7 +10,7 @@ import {
   findMissingHeaders,
   findMissingSearch,
   hasAllDetails,
-  needsDiscovery,
+  isDiscoveryRequired,
   type CardSource,
 } from './cardDetails';
 import { DECK_SIZE } from './DeckBuilder';
@@ -20,12 +20,21 @@ import {
   type MessageRecord,
   type SenderRecord,
 } from './inboxRecords';
-import { listInbox } from './listInbox';
+import { listInbox, SCAN_MESSAGE_LIMIT } from './listInbox';
 import type { ScanContext } from './scanContext';
 import { countSender, readHeader } from './senderDiscovery';
 
 /** Discovery starts no task beyond this many; the list counts as one. */
 const MAX_TASK_COUNT = 5;
+
+/** More failed header reads than this mean an outage, not a broken message. */
+const MAX_UNREADABLE_COUNT = 4;
+
+const MESSAGE_FAILURES: FailureKind[] = [
+  'server_error',
+  'invalid_request',
+  'invalid_response',
+];
 
 interface ScanRunOptions {
   index: InboxIndex;
@@ -41,9 +50,11 @@ interface ScanRunOptions {
 /** One list of the inbox, and the requests for senders and cards that follow. */
 export class ScanRun {
   /** The list ended at its limit, before the end of the inbox. */
-  isTruncated = false;
+  private isTruncated = false;
+  /** One entry for each message that this run left out as unreadable. */
+  readonly readFailures: FailureKind[] = [];
   private isListing = true;
-  private isDeckShort = true;
+  private isDeckBelowMinimum = true;
   private waitingRequestCount = 0;
   private readonly controller = new AbortController();
   private readonly activeTasks = new Set<MessageRecord | SenderRecord>();
@@ -52,7 +63,7 @@ export class ScanRun {
 
   constructor(private readonly options: ScanRunOptions) {
     this.discoveryContext = this.createContext(() =>
-      this.isDeckShort ? 'promoted' : 'background',
+      this.isDeckBelowMinimum ? 'promoted' : 'background',
     );
     this.detailsContext = this.createContext(() => 'interactive');
   }
@@ -61,6 +72,17 @@ export class ScanRun {
   get isFinished(): boolean {
     const { uncountedSenders } = this.options.index.ranking;
     return this.hasAllSenders && uncountedSenders.size === 0;
+  }
+
+  /** The run is finished, and another list would add unreviewed mail. */
+  get canListMore(): boolean {
+    const { ranking, unreviewedCount } = this.options.index;
+    const listedCount = ranking.listedMessages.size;
+    return (
+      this.isFinished &&
+      (this.isTruncated || unreviewedCount > listedCount) &&
+      listedCount + this.readFailures.length < SCAN_MESSAGE_LIMIT
+    );
   }
 
   get isIdle(): boolean {
@@ -78,6 +100,7 @@ export class ScanRun {
 
   start(): void {
     const context = this.createContext(() => 'promoted');
+    context.index.resetUnreadableMessages();
     void this.runTask(async () => {
       this.isTruncated = await listInbox(context, this.options.onProgress);
       this.isListing = false;
@@ -91,15 +114,15 @@ export class ScanRun {
   /** Requests what `nextSources` lack, then goes on discovering senders. */
   startTasks(mode: Mode, nextSources: CardSource[]): void {
     const { index } = this.options;
-    this.isDeckShort =
+    this.isDeckBelowMinimum =
       nextSources.length < DECK_SIZE ||
-      nextSources.some(source => needsDiscovery(index, source));
+      nextSources.some(source => isDiscoveryRequired(index, source));
     const [topSource] = nextSources;
     // An empty deck spends nothing else while its first card is a read away.
     if (
       topSource &&
       !hasAllDetails(index, topSource) &&
-      !needsDiscovery(index, topSource)
+      !isDiscoveryRequired(index, topSource)
     ) {
       this.startDetailTasks(topSource);
       return;
@@ -148,7 +171,25 @@ export class ScanRun {
     const context = isAttributed(message)
       ? this.detailsContext
       : this.discoveryContext;
-    this.startTask(message, () => readHeader(context, message));
+    this.startTask(message, () =>
+      readHeader(context, message).catch((error: unknown) =>
+        this.skipUnreadableMessage(message, error),
+      ),
+    );
+  }
+
+  /** Rethrows `error` unless it may concern only `message`. */
+  private skipUnreadableMessage(message: MessageRecord, error: unknown): void {
+    const failure = getFailureKind(error);
+    if (
+      this.controller.signal.aborted ||
+      !MESSAGE_FAILURES.includes(failure) ||
+      this.readFailures.length === MAX_UNREADABLE_COUNT
+    ) {
+      throw error;
+    }
+    this.readFailures.push(failure);
+    this.options.index.updateMessage(message, { isUnreadable: true });
   }
 
   private startTask(

@@ -59,10 +59,10 @@ export const findMissingSearch = (
   if (!isCountKnown || hasUnconfirmedMail) {
     return sender;
   }
-  // The search for a look-alike takes its mail out of this card's count.
-  const lookAlikes = mode === 'bulk' ? [...sender.lookAlikes] : [];
+  // The search for a similar sender takes its mail out of this card's count.
+  const similarSenders = mode === 'bulk' ? [...sender.similarSenders] : [];
   return (
-    lookAlikes.find(other => !other.isCounted && other.searchQuery) ?? null
+    similarSenders.find(other => !other.isCounted && other.searchQuery) ?? null
   );
 };
 
@@ -71,7 +71,7 @@ export const hasAllDetails = (index: InboxIndex, source: CardSource): boolean =>
   findMissingSearch(index, source) === null;
 
 /** The card waits for the scan to find or to count its sender. */
-export const needsDiscovery = (
+export const isDiscoveryRequired = (
   index: InboxIndex,
   source: CardSource,
 ): boolean =>

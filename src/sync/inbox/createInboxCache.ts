@@ -6,8 +6,8 @@ interface InboxCacheListeners {
   /** Mail left the cards or returned to them. */
   onCardsChange(): void;
   onSummaryRecord(): void;
-  /** Mail left or entered the inbox; `needsList` if the cache cannot place it. */
-  onInboxChange(needsList: boolean): void;
+  /** Mail left or entered the inbox; `isListRequired` if no list has returned it. */
+  onInboxChange(isListRequired: boolean): void;
   onPromote(ids: string[]): void;
 }
 
@@ -80,7 +80,7 @@ export const createInboxCache = (
       recordChanges(ids, { isInInbox: true });
       if (ids.length > 0) {
         listeners.onInboxChange(
-          ids.some(id => !index.getOrCreateMessage(id).matchesQuery),
+          ids.some(id => !index.getOrCreateMessage(id).isQueryMatch),
         );
       }
     },

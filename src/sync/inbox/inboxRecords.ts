@@ -18,10 +18,12 @@ export interface MessageRecord {
   /** The revision at which `isInInbox` was last known to be right. */
   revision: number;
   isInInbox: boolean;
-  matchesQuery: boolean;
+  isQueryMatch: boolean;
   isStarred: boolean;
   isKept: boolean;
   hasAttachment: boolean;
+  /** Gmail failed to return its header; the next list tries again. */
+  isUnreadable: boolean;
   /** The number of unsettled actions that hold the message. */
   claimCount: number;
 }
@@ -31,7 +33,7 @@ export interface SenderRecord {
   /** Null when the address cannot be put into a query safely. */
   readonly searchQuery: string | null;
   /** Other senders whose mail `searchQuery` has found. */
-  readonly lookAlikes: Set<SenderRecord>;
+  readonly similarSenders: Set<SenderRecord>;
   readonly messages: Set<MessageRecord>;
   /** The unreviewed, unstarred messages: what a BULK card holds. */
   readonly groupMessages: Set<MessageRecord>;
@@ -59,17 +61,18 @@ export const createMessageRecord = (
   searchIndex: -1,
   revision: 0,
   isInInbox: false,
-  matchesQuery: false,
+  isQueryMatch: false,
   isStarred: false,
   isKept: false,
   hasAttachment: false,
+  isUnreadable: false,
   claimCount: 0,
 });
 
 export const createSenderRecord = (address: string): SenderRecord => ({
   address,
   searchQuery: buildSenderQuery(address),
-  lookAlikes: new Set(),
+  similarSenders: new Set(),
   messages: new Set(),
   groupMessages: new Set(),
   sortedGroupMessages: null,
@@ -81,11 +84,11 @@ export const createSenderRecord = (address: string): SenderRecord => ({
 
 /** The message is in the inbox, under the active query, and in no action. */
 export const isListed = (message: MessageRecord): boolean =>
-  message.isInInbox && message.matchesQuery && message.claimCount === 0;
+  message.isInInbox && message.isQueryMatch && message.claimCount === 0;
 
 /** The one rule that decides whether a message may be on a card. */
 export const isUnreviewed = (message: MessageRecord): boolean =>
-  isListed(message) && !message.isKept;
+  isListed(message) && !message.isKept && !message.isUnreadable;
 
 export const isGroupable = (message: MessageRecord): boolean =>
   isUnreviewed(message) && !message.isStarred;

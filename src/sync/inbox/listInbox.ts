@@ -54,7 +54,7 @@ const recordUnlistedMessages = (
     } else if (!isTruncated && isOutdated) {
       index.updateMessage(message, {
         listIndex: null,
-        matchesQuery: false,
+        isQueryMatch: false,
         isInInbox: query !== 'everything',
       });
     }
@@ -88,7 +88,7 @@ export const listInbox = async (
   const recordPage = (references: MessageReference[]): void => {
     for (const reference of references) {
       const message = index.recordReference(reference, revision, {
-        matchesQuery: true,
+        isQueryMatch: true,
         listIndex: listedMessages.size,
       });
       listedMessages.add(message);

@@ -30,7 +30,7 @@ export const readHeader = async (
 
 /**
  * Gives `sender` those of its search results that have no better owner.
- * `from:news@` also finds `payments-news@`. Such a look-alike shows itself by
+ * `from:news@` also finds `payments-news@`. Such a similar sender shows itself by
  * a header among the results or by its address, and keeps the ids that its own
  * search found.
  */
@@ -39,23 +39,23 @@ const attributeResults = (
   sender: SenderRecord,
   results: MessageRecord[],
 ): void => {
-  const { lookAlikes } = sender;
+  const { similarSenders } = sender;
   for (const { sender: owner, summary } of results) {
     if (owner && owner !== sender) {
       if (summary || owner.address.includes(sender.address)) {
-        lookAlikes.add(owner);
+        similarSenders.add(owner);
       }
     }
   }
   results.forEach((message, searchIndex) => {
     const isOwnMessage = message.summary
       ? message.sender === sender
-      : !(message.sender && lookAlikes.has(message.sender));
+      : !(message.sender && similarSenders.has(message.sender));
     if (isOwnMessage) {
       index.updateMessage(message, { sender, searchIndex });
     }
   });
-  lookAlikes.forEach(lookAlike => index.expireOutdatedCount(lookAlike));
+  similarSenders.forEach(other => index.expireOutdatedCount(other));
 };
 
 /** Lists the inbox mail that Gmail finds for `sender`, and attributes it. */
@@ -88,15 +88,15 @@ export const countSender = async (
   const searchRevision = index.createRevision();
   const results = await searchSender(context, sender);
   for (const message of results) {
-    if (!message.matchesQuery) {
-      index.updateMessage(message, { matchesQuery: true });
+    if (!message.isQueryMatch) {
+      index.updateMessage(message, { isQueryMatch: true });
     }
   }
   for (const message of sender.messages) {
     const isUnconfirmed =
       message.listIndex === null && message.revision < searchRevision;
     if (message.isInInbox && isUnconfirmed) {
-      index.updateMessage(message, { matchesQuery: false });
+      index.updateMessage(message, { isQueryMatch: false });
     }
   }
   index.updateSender(sender, { isCounted: true, searchRevision });

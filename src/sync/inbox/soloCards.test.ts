@@ -104,6 +104,18 @@ describe('SOLO cards', () => {
     expect(inbox.getDeck()).toMatchObject({ mode: 'solo', bulkSenderCount: 1 });
     expect(inbox.modeSwitches).toEqual([]);
   });
+
+  it('give that sender back when the user chooses BULK', async () => {
+    const inbox = await scanInbox([buildMail('news', 3)]);
+    inbox.scanner.reviewIndividually('news@shop.example');
+
+    inbox.scanner.restoreChosenMode();
+
+    expect(inbox.getTopCard()).toMatchObject({
+      mode: 'bulk',
+      fromName: 'news',
+    });
+  });
 });
 
 describe('the automatic mode switch', () => {

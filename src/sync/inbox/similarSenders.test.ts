@@ -16,9 +16,14 @@ describe('a sender that the search for another address finds too', () => {
     it.each(SEEDS)(
       'has its own card once a header is read (seed %i)',
       async seed => {
-        const lookAlike = { from: `${name} <${address}>`, count: 2 };
+        const similarMail = { from: `${name} <${address}>`, count: 2 };
         const { getDeck, mailbox } = await scanInbox(
-          [buildMail('news', 20), lookAlike, buildMail('news', 20), lookAlike],
+          [
+            buildMail('news', 20),
+            similarMail,
+            buildMail('news', 20),
+            similarMail,
+          ],
           { seed },
         );
 
