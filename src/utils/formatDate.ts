@@ -8,6 +8,7 @@ import type { TFunction } from 'i18next';
 type DateInput = string | number | Date;
 
 const DAYS_PER_WEEK = 7;
+const MAX_YEARLESS_AGE_DAYS = 180;
 
 const parseDate = (date: DateInput): Date =>
   typeof date === 'string' ? parseISO(date) : new Date(date);
@@ -52,12 +53,17 @@ export const formatRelativeDate = (
     : formatFullDate(parsedDate);
 };
 
-/** As `formatRelativeDate`, but "Mar 2025" outside the year of `nowMs`. */
+/** As `formatRelativeDate`, but "Dec 30" or "Mar 2025" for a past year. */
 export const formatShortRelativeDate = (
   date: DateInput,
   nowMs: number,
   t: TFunction,
-): string =>
-  isSameYear(parseDate(date), nowMs)
-    ? formatRelativeDate(date, nowMs, t)
-    : format(parseDate(date), 'MMM y');
+): string => {
+  const parsedDate = parseDate(date);
+  if (isSameYear(parsedDate, nowMs)) {
+    return formatRelativeDate(parsedDate, nowMs, t);
+  }
+  return differenceInCalendarDays(nowMs, parsedDate) <= MAX_YEARLESS_AGE_DAYS
+    ? formatMonthDay(parsedDate)
+    : format(parsedDate, 'MMM y');
+};

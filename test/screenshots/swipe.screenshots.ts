@@ -23,9 +23,9 @@ test('SOLO card, drags and undo card', async ({ app, page }) => {
     ['archive', { x: -120 }],
     ['delete', { y: -120 }],
   ] as const) {
-    await app.startDrag(app.getTopCard(), offset);
+    const endDrag = await app.startDrag(app.getTopCard(), offset);
     await app.capture(`swipe-drag-${name}`, { delayMs: 100 });
-    await page.mouse.up();
+    await endDrag();
   }
   await app.capture('swipe-undo-card', { ...BOTH_SIZES, delayMs: 300 });
 });

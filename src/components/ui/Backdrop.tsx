@@ -11,7 +11,8 @@ const GRADIENT_COLORS = [
   mixColors(colors.background, colors.backgroundGradientEnd, 0.15),
   colors.backgroundGradientEnd,
 ];
-const STARS = createScatterPoints(30);
+const STARS = createScatterPoints(20);
+const STAR_FIELD_RATIO = 0.5;
 const HORIZON_RATIO = 0.735;
 const GRID_ROW_RATIOS = [0, 0.05, 0.125, 0.225, 0.36, 0.535, 0.77];
 const GRID_COLUMNS = [-5, -4, -3, -2, -1, 0, 1, 2, 3, 4, 5];
@@ -20,7 +21,7 @@ const buildStarPath = (width: number, height: number): string =>
   STARS.map(
     ({ x, y }) =>
       `M${Math.round(x * width)} ${Math.round(
-        y * height * HORIZON_RATIO,
+        y * height * STAR_FIELD_RATIO,
       )}h2v2h-2z`,
   ).join('');
 

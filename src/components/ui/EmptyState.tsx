@@ -1,16 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useIsCompact } from '../../hooks/useIsCompact';
-import { colors, spacing } from '../../theme/tokens';
-import { BodyText } from './BodyText';
+import { spacing } from '../../theme/tokens';
 import { Button, type ButtonAction } from './Button';
+import { Headline, type HeadlineProps } from './Headline';
 import { Mascot } from './Mascot';
-import { PixelText } from './PixelText';
 
-interface EmptyStateProps {
-  title: string;
-  message: string;
-  titleColor?: string;
+interface EmptyStateProps extends HeadlineProps {
   /** Selects the mascot's headgear. */
   level?: number;
   action?: ButtonAction;
@@ -20,12 +16,10 @@ interface EmptyStateProps {
 
 /** Fills its parent, and scrolls when it does not fit. */
 export const EmptyState = ({
-  title,
-  message,
-  titleColor,
   level,
   action,
   children,
+  ...headlineProps
 }: EmptyStateProps): ReactElement => {
   const isCompact = useIsCompact();
   return (
@@ -37,23 +31,7 @@ export const EmptyState = ({
       ]}
     >
       <Mascot level={level} scale={isCompact ? 3 : 6} />
-      <PixelText
-        accessibilityRole="header"
-        size={isCompact ? 12 : 16}
-        color={titleColor}
-        shadowColor={colors.border}
-        align="center"
-      >
-        {title}
-      </PixelText>
-      <BodyText
-        size={isCompact ? 15 : 16}
-        color={colors.textMediumEmphasis}
-        align="center"
-        style={styles.message}
-      >
-        {message}
-      </BodyText>
+      <Headline {...headlineProps} />
       {children}
       {action && <Button {...action} style={styles.action} />}
     </ScrollView>
@@ -69,6 +47,5 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
   },
   compactContent: { gap: spacing.sm, paddingVertical: spacing.xs },
-  message: { maxWidth: 320 },
   action: { minWidth: 200, marginTop: spacing.xs },
 });

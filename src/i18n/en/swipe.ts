@@ -34,7 +34,7 @@ export const swipe = {
       solo_other: '{{count, number}} emails left',
     },
     leftShort: '{{count, number}} left',
-    progressLabel: 'Progress: {{status}}',
+    progressLabel: 'Progress: {{status}}. {{mode}}, {{cardsLeft}}',
     paused: 'Paused',
     starting: 'Scanning…',
     scanning: 'Scanning {{done, number}} of {{total, number}}',
@@ -61,7 +61,7 @@ export const swipe = {
   banner: {
     offline: {
       title: 'You’re offline',
-      message: 'Swiping resumes once you’re online.',
+      message: 'Swiping resumes when you’re back online.',
     },
     serverUnreachable: {
       title: 'Can’t reach the server',
@@ -135,6 +135,7 @@ export const swipe = {
     review: 'Review one by one',
     reviewDetail: 'Decide on each email in SOLO',
     more: 'More',
+    less: 'Less',
     keepNewest: 'Keep the newest, archive the rest',
     keepNewestDetail_one: 'Archives 1 older email',
     keepNewestDetail_other: 'Archives {{count, number}} older emails',

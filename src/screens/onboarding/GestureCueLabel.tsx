@@ -12,7 +12,7 @@ import type { GestureCueFrame } from '../../hooks/useGestureCue';
 import { ACTION_STYLES, SWIPE_DIRECTIONS } from '../../theme/actionStyles';
 import type { SwipeType } from '../../types/action';
 
-const DIMMED_OPACITY = 0.4;
+const DIMMED_OPACITY = 0.55;
 
 interface GestureCueLabelProps {
   type: SwipeType;

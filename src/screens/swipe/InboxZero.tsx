@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -22,6 +23,7 @@ interface InboxZeroProps {
 export const InboxZero = ({ level }: InboxZeroProps): ReactElement => {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
+  const isFocused = useIsFocused();
   const count = useAppSelector(selectInboxZeroCount);
   useAnnouncement(t('swipe.inboxZero.announcement'));
   return (
@@ -37,7 +39,7 @@ export const InboxZero = ({ level }: InboxZeroProps): ReactElement => {
         style={[styles.celebration, isCompact && styles.compactCelebration]}
       >
         <Confetti height={isCompact ? 110 : 260} />
-        <Mascot level={level} scale={isCompact ? 4 : 8} isHopping />
+        <Mascot level={level} scale={isCompact ? 4 : 8} isHopping={isFocused} />
         <PixelText
           accessibilityRole="header"
           size={isCompact ? 16 : 32}

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BodyText, MaxFontScaleContext } from '../../components/ui/BodyText';
 import { Icon } from '../../components/ui/Icon';
 import { PixelText } from '../../components/ui/PixelText';
@@ -69,53 +69,52 @@ export const StatusRow = ({
     deck.mode === 'bulk' ? deck.bulkSenderCount : deck.soloMessageCount;
   const status = describeActivity(activity, deck, queue, t);
   const isMoving = activity === 'moving';
+  const mode = t(`common.mode.${deck.mode}`);
+  const cardsLeft = t(`swipe.status.left.${deck.mode}`, { count });
   return (
     <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
-      <View style={styles.row}>
+      <Touchable
+        accessibilityLabel={t('swipe.status.progressLabel', {
+          status,
+          mode,
+          cardsLeft,
+        })}
+        onPress={onOpenQueue}
+        style={styles.row}
+      >
         <PixelText size={10} color={colors.primary}>
-          {t(`common.mode.${deck.mode}`)}
+          {mode}
         </PixelText>
         {count > 0 && (
           <BodyText size={13} color={colors.textMediumEmphasis}>
-            {isNarrow
-              ? t('swipe.status.leftShort', { count })
-              : t(`swipe.status.left.${deck.mode}`, { count })}
+            {isNarrow ? t('swipe.status.leftShort', { count }) : cardsLeft}
           </BodyText>
         )}
-        <Touchable
-          accessibilityLabel={t('swipe.status.progressLabel', { status })}
-          onPress={onOpenQueue}
-          style={styles.progress}
+        <BodyText
+          size={13}
+          color={isMoving ? colors.archive : colors.textLowEmphasis}
+          align="right"
+          numberOfLines={1}
+          style={styles.status}
         >
-          <BodyText
-            size={13}
-            color={isMoving ? colors.archive : colors.textLowEmphasis}
-            numberOfLines={1}
-            style={styles.status}
-          >
-            {status}
-          </BodyText>
-          {isMoving && (
-            <Icon name="chevron-right" size={16} color={colors.archive} />
-          )}
-        </Touchable>
-      </View>
+          {status}
+        </BodyText>
+        {isMoving && (
+          <Icon name="chevron-right" size={16} color={colors.archive} />
+        )}
+      </Touchable>
     </MaxFontScaleContext>
   );
 };
 
 const styles = StyleSheet.create({
+  // The touch target overlaps the score bar, so the row takes less height.
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    marginVertical: -spacing.xs,
+    marginTop: -spacing.sm,
+    paddingTop: spacing.sm,
   },
-  progress: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
-  status: { flexShrink: 1 },
+  status: { flex: 1 },
 });

@@ -61,18 +61,6 @@ export const SenderSheet = ({
         subtitle={t('swipe.sheet.reviewDetail')}
         onPress={() => submitChoice(reviewIndividually(group))}
       />
-      <ListRow
-        icon="dots-horizontal"
-        title={t('swipe.sheet.more')}
-        isExpanded={isExpanded}
-        trailing={
-          <Icon
-            name={isExpanded ? 'chevron-up' : 'chevron-down'}
-            color={colors.textLowEmphasis}
-          />
-        }
-        onPress={() => setIsExpanded(!isExpanded)}
-      />
       {isExpanded && (
         <ChoiceRow
           type="archive"
@@ -101,6 +89,20 @@ export const SenderSheet = ({
           }
         />
       )}
+      {/* The sheet grows upward. As the last row, this one keeps its position,
+          so a double tap on it cannot unsubscribe. */}
+      <ListRow
+        icon="dots-horizontal"
+        title={t(isExpanded ? 'swipe.sheet.less' : 'swipe.sheet.more')}
+        isExpanded={isExpanded}
+        trailing={
+          <Icon
+            name={isExpanded ? 'chevron-up' : 'chevron-down'}
+            color={colors.textLowEmphasis}
+          />
+        }
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
       <View style={styles.unsubscribe}>
         <UnsubscribeSection
           cardMessageCount={messageCount}
