@@ -12,7 +12,6 @@ interface ChipProps {
   icon?: IconName;
   trailingIcon?: IconName;
   color?: string;
-  isFilled?: boolean;
 }
 
 export const Chip = ({
@@ -20,27 +19,23 @@ export const Chip = ({
   icon,
   trailingIcon,
   color = colors.textMediumEmphasis,
-  isFilled = false,
 }: ChipProps): ReactElement => {
   const filterColor = useColorFilter();
-  const backgroundColor = applyOpacity(filterColor(color), isFilled ? 1 : 0.13);
-  const labelColor = isFilled ? colors.onAccent : color;
+  const backgroundColor = applyOpacity(filterColor(color), 0.13);
   return (
     <View style={[styles.chip, { backgroundColor }]}>
-      {icon && <Icon name={icon} size={15} color={labelColor} />}
+      {icon && <Icon name={icon} size={15} color={color} />}
       <BodyText
         isBold
         size={12}
-        color={labelColor}
+        color={color}
         numberOfLines={1}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.label}
       >
         {label}
       </BodyText>
-      {trailingIcon && (
-        <Icon name={trailingIcon} size={15} color={labelColor} />
-      )}
+      {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}
     </View>
   );
 };

@@ -90,7 +90,7 @@ export const SenderSheet = ({
         />
       )}
       {/* The sheet grows upward. As the last row, this one keeps its position,
-          so a double tap on it cannot unsubscribe. */}
+          so no action ends up under the finger that tapped it. */}
       <ListRow
         icon="dots-horizontal"
         title={t(isExpanded ? 'swipe.sheet.less' : 'swipe.sheet.more')}
