@@ -49,7 +49,7 @@ export const createTestScanner = (
     isEnabled: true,
     mode: 'bulk',
     query: 'everything',
-    showsAllInSolo: false,
+    isSoloInclusive: false,
   };
   const changeSettings = (changes: Partial<ScanSettings>) => {
     settings = { ...settings, ...changes };

@@ -1,13 +1,10 @@
 import { formatLocalDate } from '../../src/game/calendar';
 import { calculatePoints } from '../../src/game/points';
 import type { Action, ActionType, Destination } from '../../src/types/action';
-
-const DESTINATION_BY_TYPE: Record<ActionType, Destination> = {
-  archive: 'archive',
-  delete: 'trash',
-  keep: 'inbox',
-  unsubscribe: 'archive',
-};
+import {
+  DEFAULT_DESTINATIONS,
+  INITIAL_ACTION_RESULTS,
+} from '../../src/utils/actionDefaults';
 
 /** A pending archive of one message, with `fields` and the values that follow from them. */
 export const buildAction = (fields: Partial<Action> = {}): Action => {
@@ -24,27 +21,15 @@ export const buildAction = (fields: Partial<Action> = {}): Action => {
     sessionId: 'session-1',
     type,
     scope: messageCount > 1 ? 'bulk' : 'solo',
-    destination: DESTINATION_BY_TYPE[type],
+    destination: DEFAULT_DESTINATIONS[type],
     senderAddress: 'deals@megamart.example',
     senderName: 'MegaMart Deals',
     createdAt,
     localDate: formatLocalDate(Date.parse(createdAt)),
-    state: 'pending',
     points: calculatePoints(type, messageCount),
     messageCount,
     remainingCount: messageCount,
-    movedCount: 0,
-    movedBytes: 0,
-    unconfirmedCount: 0,
-    unrestoredCount: 0,
-    isArchivedEarly: false,
-    isUndoRequested: false,
-    failure: null,
-    failureCount: 0,
-    unsubscribeResult: null,
-    filterResult: null,
-    filterCriteria: null,
-    filterId: null,
+    ...INITIAL_ACTION_RESULTS,
     ...fields,
   };
 };

@@ -7,7 +7,7 @@ import { getLedgerPrefix } from './storageKeys';
 const SEGMENT_SIZE = 1000;
 
 /** `archivedEarly` and `sent` are stored before the request that they describe. */
-export type MessageStatus =
+type MessageStatus =
   /** On the card when it was swiped, and untouched since. */
   | 'queued'
   /** Taken out of the inbox before verification. */

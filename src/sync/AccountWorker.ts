@@ -88,7 +88,7 @@ export class AccountWorker {
     return this.gateway.createClient({
       getPriority: () => 'interactive',
       signal,
-      waitsOutRateLimit: false,
+      canWaitForQuota: false,
     });
   }
 
@@ -102,7 +102,7 @@ export class AccountWorker {
         selectAccountProblem(state, this.accountId) === null,
       mode: state.settings.mode,
       query: state.inbox.query,
-      showsAllInSolo: state.settings.showsAllInSolo,
+      isSoloInclusive: state.settings.isSoloInclusive,
     });
     this.inboxZeroDetector.syncWithStore();
   }

@@ -67,7 +67,7 @@ describe('after 130 swipes', () => {
       latencyMs: 0,
       isQuotaEnforced: false,
       messages: [buildShopMail(130)],
-      settings: { mode: 'solo', showsAllInSolo: true },
+      settings: { mode: 'solo', isSoloInclusive: true },
     });
     for (let index = 0; index < 130; index++) {
       await completeAction(app, 'archive');

@@ -7,19 +7,16 @@ import { selectConnectionProblem } from '../store/selectors/statusSelectors';
 import { noticePosted } from '../store/slices/noticesSlice';
 import type { Action, ActionType, Destination } from '../types/action';
 import type { Card } from '../types/deck';
+import {
+  DEFAULT_DESTINATIONS,
+  INITIAL_ACTION_RESULTS,
+} from '../utils/actionDefaults';
 import { isUnsettled } from '../utils/actionState';
 import type { AppThunk } from './AppThunk';
 
 /** With the name limit, this keeps the persisted state below 1 MB. */
 const MAX_UNSETTLED_ACTIONS = 500;
 const MAX_SENDER_NAME_LENGTH = 100;
-
-const DEFAULT_DESTINATIONS: Record<ActionType, Destination> = {
-  archive: 'archive',
-  delete: 'trash',
-  keep: 'inbox',
-  unsubscribe: 'archive',
-};
 
 /** A card, or the part of one that the user acts on. */
 export type ActionTarget = Pick<
@@ -81,22 +78,10 @@ export const submitAction =
         .join(''),
       createdAt: new Date(nowMs).toISOString(),
       localDate: formatLocalDate(nowMs),
-      state: 'pending',
       points: calculatePoints(type, messageIds.length),
       messageCount: messageIds.length,
       remainingCount: messageIds.length,
-      movedCount: 0,
-      movedBytes: 0,
-      unconfirmedCount: 0,
-      unrestoredCount: 0,
-      isArchivedEarly: false,
-      isUndoRequested: false,
-      failure: null,
-      failureCount: 0,
-      unsubscribeResult: null,
-      filterResult: null,
-      filterCriteria: null,
-      filterId: null,
+      ...INITIAL_ACTION_RESULTS,
       ...options,
     };
     return (await queue.submitAction(action, messageIds)) ? action : null;

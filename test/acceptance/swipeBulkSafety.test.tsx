@@ -39,7 +39,7 @@ describe('a bulk delete for news@shop.example leaves in the inbox', () => {
 
   test('kept mail', async () => {
     const app = await renderApp({
-      settings: { mode: 'solo', showsAllInSolo: true },
+      settings: { mode: 'solo', isSoloInclusive: true },
       messages: [{ id: 'kept', from: FROM_HEADER }, SHOP_MAIL],
     });
     await swipeCard('right');

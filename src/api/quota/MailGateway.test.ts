@@ -13,7 +13,7 @@ const CREATE_CALLS = {
     client.createFilter({ from: 'news@shop.example' }),
 };
 
-const createClient = (fault?: Fault, waitsOutRateLimit = false) => {
+const createClient = (fault?: Fault, canWaitForQuota = false) => {
   const onAccessRefused = jest.fn();
   const controller = new AbortController();
   const { gateway, google, clock, advanceUntilSettled } = createTestGateway({
@@ -32,7 +32,7 @@ const createClient = (fault?: Fault, waitsOutRateLimit = false) => {
     client: gateway.createClient({
       getPriority: () => 'interactive',
       signal: controller.signal,
-      waitsOutRateLimit,
+      canWaitForQuota,
     }),
     getOutcome: (call: Promise<unknown>) =>
       advanceUntilSettled(call.then(() => 'resolved', getFailureKind)),

@@ -19,7 +19,7 @@ interface GatewayOptions {
 
 interface ClientOptions extends Omit<QuotaRequest, 'units'> {
   /** After the last backoff, pause for the quota window instead of rejecting. */
-  waitsOutRateLimit?: boolean;
+  canWaitForQuota?: boolean;
 }
 
 /** The one path to an account's mailbox: adds quota, retries and cancellation. */
@@ -89,7 +89,7 @@ export class MailGateway {
         if (canBackOff && backoffDelayMs !== undefined) {
           backoffCount += 1;
           await sleep(clock, backoffDelayMs, request.signal);
-        } else if (isRateLimited && request.waitsOutRateLimit) {
+        } else if (isRateLimited && request.canWaitForQuota) {
           request.onQuotaWait?.(true);
           await sleep(clock, QUOTA_WINDOW_MS, request.signal);
           request.onQuotaWait?.(false);

@@ -22,7 +22,7 @@ export const ModePicker = ({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const deck = useAppSelector(selectDeck);
-  const { showsAllInSolo } = useAppSelector(selectSettings);
+  const { isSoloInclusive } = useAppSelector(selectSettings);
   if (!deck) {
     return null;
   }
@@ -45,7 +45,7 @@ export const ModePicker = ({
       <ModeCard
         mode="solo"
         description={t(
-          `drawer.modeDescription.${showsAllInSolo ? 'soloWithAll' : 'solo'}`,
+          `drawer.modeDescription.${isSoloInclusive ? 'soloWithAll' : 'solo'}`,
         )}
         countLabel={t('common.emailCount', { count: deck.soloMessageCount })}
         isSelected={deck.mode === 'solo'}
@@ -54,8 +54,8 @@ export const ModePicker = ({
       <ToggleRow
         icon="email-multiple"
         title={t('drawer.showAllInSolo')}
-        isOn={showsAllInSolo}
-        onChange={isOn => dispatch(settingsChanged({ showsAllInSolo: isOn }))}
+        isOn={isSoloInclusive}
+        onChange={isOn => dispatch(settingsChanged({ isSoloInclusive: isOn }))}
       />
     </View>
   );

@@ -8,8 +8,7 @@ export type ConnectionProblem =
   | 'reauthNeeded'
   | 'serverUnreachable';
 
-export const selectIsOnline = (state: RootState): boolean =>
-  state.status.isOnline;
+const selectIsOnline = (state: RootState): boolean => state.status.isOnline;
 
 export const selectIsSigningIn = (state: RootState): boolean =>
   state.status.isSigningIn;

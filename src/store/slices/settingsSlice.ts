@@ -3,7 +3,7 @@ import type { Settings } from '../../types/settings';
 
 const initialState: Settings = {
   mode: 'bulk',
-  showsAllInSolo: false,
+  isSoloInclusive: false,
   earlyArchive: 'unasked',
   isHapticsEnabled: true,
   isUsageReportingEnabled: false,

@@ -147,7 +147,7 @@ export class ActionProcessor {
       mailApi: gateway.createClient({
         getPriority: () => 'interactive',
         signal,
-        waitsOutRateLimit: false,
+        canWaitForQuota: false,
       }),
       runPaced: request => {
         const priority = this.getAction(action.id)?.isArchivedEarly
@@ -161,7 +161,7 @@ export class ActionProcessor {
                   ? priority
                   : getVerificationPriority(action),
               signal,
-              waitsOutRateLimit: true,
+              canWaitForQuota: true,
             }),
           ),
         );

@@ -165,8 +165,8 @@ export class InboxIndex {
       .forEach(sender => this.updateSender(sender, { reviewRevision: 0 }));
   }
 
-  setShowsAllInSolo(showsAllInSolo: boolean): void {
-    this.ranking.showsAllInSolo = showsAllInSolo;
+  setSoloInclusive(isSoloInclusive: boolean): void {
+    this.ranking.isSoloInclusive = isSoloInclusive;
     this.messageById.forEach(message => this.ranking.rankMessage(message));
   }
 

@@ -41,7 +41,7 @@ export class InboxRanking {
   readonly countedSenders = new Set<SenderRecord>();
   bulkMessageCount = 0;
   /** Every message must be ranked again after this changes. */
-  showsAllInSolo = false;
+  isSoloInclusive = false;
   private readonly bulkCountBySender = new Map<SenderRecord, number>();
 
   rankMessage(message: MessageRecord): void {
@@ -65,7 +65,7 @@ export class InboxRanking {
       this.soloMessages.add(message);
       return;
     }
-    const isAlwaysSolo = isStarred || this.showsAllInSolo;
+    const isAlwaysSolo = isStarred || this.isSoloInclusive;
     const isCandidate =
       isOnListedPage && (isAlwaysSolo || !sender || !isBulkSender(sender));
     const isCountKnown = sender

@@ -16,7 +16,7 @@ const OPERATIONS: Record<string, (inbox: TestScanner) => unknown> = {
     scanner.reviewIndividually('deals@shop.example'),
   chooseSolo: inbox => inbox.changeSettings({ mode: 'solo' }),
   chooseBulk: inbox => inbox.changeSettings({ mode: 'bulk' }),
-  showAllInSolo: inbox => inbox.changeSettings({ showsAllInSolo: true }),
+  showAllInSolo: inbox => inbox.changeSettings({ isSoloInclusive: true }),
   setQuery: inbox => inbox.changeSettings({ query: 'unread' }),
   clearQuery: inbox => inbox.changeSettings({ query: 'everything' }),
   disableScan: inbox => inbox.changeSettings({ isEnabled: false }),

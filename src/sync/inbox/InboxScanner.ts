@@ -25,7 +25,7 @@ interface ScanSettings {
   /** The mode that the user chose. */
   mode: Mode;
   query: InboxQuery;
-  showsAllInSolo: boolean;
+  isSoloInclusive: boolean;
 }
 
 /** Scans one account's inbox, sender first, and publishes its deck of cards. */
@@ -39,7 +39,7 @@ export class InboxScanner {
     isEnabled: false,
     mode: 'bulk',
     query: 'everything',
-    showsAllInSolo: false,
+    isSoloInclusive: false,
   };
   private mode: Mode = 'bulk';
   private deck: Deck;
@@ -84,7 +84,7 @@ export class InboxScanner {
     if (hasNewMode || hasNewQuery) {
       this.applyChosenMode();
     }
-    if (settings.showsAllInSolo !== previous.showsAllInSolo) {
+    if (settings.isSoloInclusive !== previous.isSoloInclusive) {
       this.applySoloSetting();
     }
     if (!settings.isEnabled) {
@@ -147,9 +147,9 @@ export class InboxScanner {
   }
 
   private applySoloSetting(): void {
-    const { mode, showsAllInSolo } = this.settings;
-    this.index.setShowsAllInSolo(showsAllInSolo);
-    if (showsAllInSolo && mode === 'solo') {
+    const { mode, isSoloInclusive } = this.settings;
+    this.index.setSoloInclusive(isSoloInclusive);
+    if (isSoloInclusive && mode === 'solo') {
       this.mode = mode;
     }
     if (this.mode === 'solo') {

@@ -224,7 +224,7 @@ export class ScanRun {
     const client = gateway.createClient({
       getPriority,
       signal,
-      waitsOutRateLimit: true,
+      canWaitForQuota: true,
       onQuotaWait: isWaiting => {
         this.waitingRequestCount += isWaiting ? 1 : -1;
         onQuotaWaitChange();

@@ -86,7 +86,7 @@ describe('SOLO cards', () => {
       SOLO,
     );
 
-    inbox.changeSettings({ showsAllInSolo: true });
+    inbox.changeSettings({ isSoloInclusive: true });
 
     expect(inbox.getCardNames()).toEqual(['news', 'news', 'bank']);
   });
