@@ -8,7 +8,7 @@ import { useAppSelector } from './useAppSelector';
 
 interface AccountConnector {
   /** Adds an account, or signs in to `accountToReconnect` again. */
-  connect: (accountToReconnect?: Account) => Promise<ConnectResult>;
+  startSignIn: (accountToReconnect?: Account) => Promise<ConnectResult>;
   isConnecting: boolean;
   /** Why the last attempt from this component failed. */
   errorMessage: string | null;
@@ -20,7 +20,7 @@ export const useConnectAccount = (): AccountConnector => {
   const isConnecting = useAppSelector(selectIsSigningIn);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  const connect = async (
+  const startSignIn = async (
     accountToReconnect?: Account,
   ): Promise<ConnectResult> => {
     setErrorMessage(null);
@@ -31,5 +31,5 @@ export const useConnectAccount = (): AccountConnector => {
     return result;
   };
 
-  return { connect, isConnecting, errorMessage };
+  return { startSignIn, isConnecting, errorMessage };
 };

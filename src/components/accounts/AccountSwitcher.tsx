@@ -29,7 +29,7 @@ export const AccountSwitcher = ({
   const dispatch = useAppDispatch();
   const accounts = useAppSelector(selectAccounts);
   const activeAccountId = useAppSelector(selectActiveAccountId);
-  const { connect, isConnecting, errorMessage } = useConnectAccount();
+  const { startSignIn, isConnecting, errorMessage } = useConnectAccount();
 
   const renderAccount = (account: Account, index: number): ReactElement => {
     const isActive = account.id === activeAccountId;
@@ -48,7 +48,7 @@ export const AccountSwitcher = ({
           email: account.email,
         })}
         trailing={<Chip label={t('common.reconnect')} color={colors.warning} />}
-        onPress={() => connect(account)}
+        onPress={() => startSignIn(account)}
       />
     ) : (
       <ListRow
@@ -74,7 +74,7 @@ export const AccountSwitcher = ({
         iconColor={colors.textMediumEmphasis}
         title={t(isConnecting ? 'accounts.connecting' : 'accounts.add')}
         trailing={null}
-        onPress={() => connect()}
+        onPress={() => startSignIn()}
       />
       {errorMessage && <ErrorText message={errorMessage} />}
     </View>

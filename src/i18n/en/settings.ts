@@ -55,7 +55,6 @@ export const settings = {
     screenTitle: 'Blocked',
     count: '{{count, number}} blocked',
     intro: 'New mail from these senders skips your inbox.',
-    details: '{{date}} · {{result}}',
     stillSending: 'Still sending',
     filterDeleted: 'Filter deleted in Gmail',
     unblock: 'Unblock',

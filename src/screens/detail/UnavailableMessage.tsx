@@ -21,11 +21,11 @@ export const UnavailableMessage = ({
   const level = useAppSelector(selectLevel).number;
   const dispatch = useAppDispatch();
   const account = useAppSelector(selectActiveAccount);
-  const { connect, errorMessage } = useConnectAccount();
+  const { startSignIn, errorMessage } = useConnectAccount();
   const actions: Partial<Record<ConnectionProblem, ButtonAction>> = {
     reauthNeeded: {
       label: t('common.reconnect'),
-      onPress: () => connect(account),
+      onPress: () => startSignIn(account),
     },
     serverUnreachable: {
       label: t('common.retry'),

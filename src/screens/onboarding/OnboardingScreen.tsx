@@ -27,7 +27,7 @@ export const OnboardingScreen = (): ReactElement => {
   const { width } = useWindowDimensions();
   const isCompact = useIsCompact();
   const isMotionReduced = useReducedMotion();
-  const { connect, isConnecting, errorMessage } = useConnectAccount();
+  const { startSignIn, isConnecting, errorMessage } = useConnectAccount();
   const pagerRef = useRef<ScrollView>(null);
   const [paneIndex, setPaneIndex] = useState(0);
   const isLastPane = paneIndex === PANES.length - 1;
@@ -83,7 +83,7 @@ export const OnboardingScreen = (): ReactElement => {
               isConnecting ? 'onboarding.connecting' : 'onboarding.connect',
             )}
             isBusy={isConnecting}
-            onPress={connect}
+            onPress={startSignIn}
           />
         ) : (
           <Button

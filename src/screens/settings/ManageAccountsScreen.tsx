@@ -21,7 +21,7 @@ export const ManageAccountsScreen = ({
   const { t } = useTranslation();
   const accounts = useAppSelector(selectAccounts);
   const activeAccountId = useAppSelector(selectActiveAccountId);
-  const { connect, isConnecting, errorMessage } = useConnectAccount();
+  const { startSignIn, isConnecting, errorMessage } = useConnectAccount();
   return (
     <SettingsPage
       title={t('accounts.title')}
@@ -34,7 +34,7 @@ export const ManageAccountsScreen = ({
           account={account}
           color={getAccountColor(index)}
           isActive={account.id === activeAccountId}
-          onReconnect={() => connect(account)}
+          onReconnect={() => startSignIn(account)}
         />
       ))}
       <View style={styles.addAccount}>
@@ -42,7 +42,7 @@ export const ManageAccountsScreen = ({
           icon="plus"
           label={t('accounts.add')}
           isBusy={isConnecting}
-          onPress={() => connect()}
+          onPress={() => startSignIn()}
         />
         {errorMessage && <ErrorText message={errorMessage} />}
       </View>

@@ -13,7 +13,7 @@ import { retryConnection } from '../../usecases/retryConnection';
 const ReconnectBanner = (): ReactElement => {
   const { t } = useTranslation();
   const account = useAppSelector(selectActiveAccount);
-  const { connect, isConnecting, errorMessage } = useConnectAccount();
+  const { startSignIn, isConnecting, errorMessage } = useConnectAccount();
   return (
     <Banner
       icon="account-alert"
@@ -26,7 +26,10 @@ const ReconnectBanner = (): ReactElement => {
             : 'swipe.banner.reauthNeeded.message',
         )
       }
-      action={{ label: t('common.reconnect'), onPress: () => connect(account) }}
+      action={{
+        label: t('common.reconnect'),
+        onPress: () => startSignIn(account),
+      }}
     />
   );
 };
