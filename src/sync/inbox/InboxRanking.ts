@@ -32,7 +32,7 @@ export class InboxRanking {
   /** Messages that are SOLO cards or may turn out to be, in card order. */
   readonly soloCandidates = new RankedSet<MessageRecord>();
   /** The candidates that are known to be SOLO cards. */
-  readonly soloMessages = new Set<MessageRecord>();
+  readonly soloMessages = new RankedSet<MessageRecord>();
   /** Unreviewed messages on the listed pages. */
   readonly listedMessages = new Set<MessageRecord>();
   readonly unattributedByDate = new RankedSet<MessageRecord>();
@@ -47,22 +47,20 @@ export class InboxRanking {
   rankMessage(message: MessageRecord): void {
     const { id, sender, searchIndex, sampleRank, isStarred } = message;
     const listIndex = message.listIndex ?? -1;
+    const dateRank: Rank = [0, listIndex, id];
     const isOnListedPage = isUnreviewed(message) && listIndex >= 0;
     const isUnattributed = isOnListedPage && !isAttributed(message);
     setMembership(this.listedMessages, message, isOnListedPage);
-    this.unattributedByDate.setRank(
-      message,
-      isUnattributed ? [0, listIndex, id] : null,
-    );
+    this.unattributedByDate.setRank(message, isUnattributed ? dateRank : null);
     this.unattributedSample.setRank(
       message,
       isUnattributed ? [0, sampleRank, id] : null,
     );
 
     if (sender && sender.reviewRevision > 0 && isUnreviewed(message)) {
-      const { reviewRevision } = sender;
-      this.soloCandidates.setRank(message, [-reviewRevision, searchIndex, id]);
-      this.soloMessages.add(message);
+      const reviewRank: Rank = [-sender.reviewRevision, searchIndex, id];
+      this.soloCandidates.setRank(message, reviewRank);
+      this.soloMessages.setRank(message, reviewRank);
       return;
     }
     const isAlwaysSolo = isStarred || this.isSoloInclusive;
@@ -71,15 +69,9 @@ export class InboxRanking {
     const isCountKnown = sender
       ? sender.isCounted || sender.searchQuery === null
       : isAttributed(message);
-    this.soloCandidates.setRank(
-      message,
-      isCandidate ? [0, listIndex, id] : null,
-    );
-    setMembership(
-      this.soloMessages,
-      message,
-      isCandidate && (isAlwaysSolo || isCountKnown),
-    );
+    const isSolo = isCandidate && (isAlwaysSolo || isCountKnown);
+    this.soloCandidates.setRank(message, isCandidate ? dateRank : null);
+    this.soloMessages.setRank(message, isSolo ? dateRank : null);
   }
 
   rankSender(sender: SenderRecord): void {

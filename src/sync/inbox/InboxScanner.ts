@@ -10,6 +10,8 @@ import { loadWholeSenderGroup } from './loadWholeSenderGroup';
 import { ScanController } from './ScanController';
 
 const PUBLISH_INTERVAL_MS = 250;
+/** Longer than a promoted request takes to start and to be published. */
+const SOLO_FALLBACK_DELAY_MS = 400;
 
 interface InboxScannerOptions extends InboxIndexOptions {
   accountId: string;
@@ -44,6 +46,7 @@ export class InboxScanner {
   private mode: Mode = 'bulk';
   private deck: Deck;
   private cancelPublish: CancelTimer | null = null;
+  private cancelSoloFallback: CancelTimer | null = null;
 
   constructor(private readonly options: InboxScannerOptions) {
     const { accountId, gateway, clock } = options;
@@ -131,6 +134,7 @@ export class InboxScanner {
     this.stopController.abort();
     this.scan.stopScan();
     this.cancelPublish?.();
+    this.cancelSoloFallback?.();
   }
 
   private startScan(): void {
@@ -234,7 +238,23 @@ export class InboxScanner {
     const deck = this.buildDeck();
     if (!isDeepEqual(deck, this.deck)) {
       this.deck = deck;
+      this.scheduleSoloFallback();
       this.options.onDeckChange(deck);
+    }
+  }
+
+  /** With no quota to find the newest SOLO card, an older known one goes first. */
+  private scheduleSoloFallback(): void {
+    const { mode, cards, scanStatus } = this.deck;
+    if (mode === 'solo' && !cards[0] && scanStatus === 'waitingForQuota') {
+      this.cancelSoloFallback ??= this.options.clock.setTimer(() => {
+        const messages = this.index.ranking.soloMessages.getFirstItems(1);
+        this.deckBuilder.promoteCard(messages.map(({ id }) => id));
+        this.refreshDeck();
+      }, SOLO_FALLBACK_DELAY_MS);
+    } else {
+      this.cancelSoloFallback?.();
+      this.cancelSoloFallback = null;
     }
   }
 

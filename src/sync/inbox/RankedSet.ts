@@ -17,6 +17,10 @@ export class RankedSet<Item> {
     return this.rankByItem.size;
   }
 
+  has(item: Item): boolean {
+    return this.rankByItem.has(item);
+  }
+
   /** Adds or moves `item`; a null `rank` removes it. */
   setRank(item: Item, rank: Rank | null): void {
     const previousRank = this.rankByItem.get(item);

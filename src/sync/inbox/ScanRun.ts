@@ -15,11 +15,7 @@ import {
 } from './cardDetails';
 import { DECK_SIZE } from './DeckBuilder';
 import type { InboxIndex } from './InboxIndex';
-import {
-  isAttributed,
-  type MessageRecord,
-  type SenderRecord,
-} from './inboxRecords';
+import type { MessageRecord, SenderRecord } from './inboxRecords';
 import { listInbox, SCAN_MESSAGE_LIMIT } from './listInbox';
 import type { ScanContext } from './scanContext';
 import { countSender, readHeader } from './senderDiscovery';
@@ -35,6 +31,9 @@ const MESSAGE_FAILURES: FailureKind[] = [
   'invalid_request',
   'invalid_response',
 ];
+
+/** The message that a task reads, or the sender that it searches. */
+type TaskSubject = MessageRecord | SenderRecord;
 
 interface ScanRunOptions {
   index: InboxIndex;
@@ -57,16 +56,11 @@ export class ScanRun {
   private isDeckBelowMinimum = true;
   private waitingRequestCount = 0;
   private readonly controller = new AbortController();
-  private readonly activeTasks = new Set<MessageRecord | SenderRecord>();
-  private readonly discoveryContext: ScanContext;
-  private readonly detailsContext: ScanContext;
+  private readonly activeTasks = new Set<TaskSubject>();
+  /** The messages whose headers the next cards are waiting for. */
+  private detailMessages: MessageRecord[] = [];
 
-  constructor(private readonly options: ScanRunOptions) {
-    this.discoveryContext = this.createContext(() =>
-      this.isDeckBelowMinimum ? 'promoted' : 'background',
-    );
-    this.detailsContext = this.createContext(() => 'interactive');
-  }
+  constructor(private readonly options: ScanRunOptions) {}
 
   /** Every listed message has a sender, and every sender is counted. */
   get isFinished(): boolean {
@@ -117,6 +111,9 @@ export class ScanRun {
     this.isDeckBelowMinimum =
       nextSources.length < DECK_SIZE ||
       nextSources.some(source => isDiscoveryRequired(index, source));
+    this.detailMessages = nextSources
+      .filter(source => !isDiscoveryRequired(index, source))
+      .flatMap(source => findMissingHeaders(source.messages));
     const [topSource] = nextSources;
     // An empty deck spends nothing else while its first card is a read away.
     if (
@@ -163,15 +160,12 @@ export class ScanRun {
   private startSearch(sender: SenderRecord): void {
     // An address without a query is counted by reading every other header.
     if (sender.searchQuery !== null || this.hasAllSenders) {
-      this.startTask(sender, () => countSender(this.discoveryContext, sender));
+      this.startTask(sender, context => countSender(context, sender));
     }
   }
 
   private startHeaderRead(message: MessageRecord): void {
-    const context = isAttributed(message)
-      ? this.detailsContext
-      : this.discoveryContext;
-    this.startTask(message, () =>
+    this.startTask(message, context =>
       readHeader(context, message).catch((error: unknown) =>
         this.skipUnreadableMessage(message, error),
       ),
@@ -193,16 +187,24 @@ export class ScanRun {
   }
 
   private startTask(
-    subject: MessageRecord | SenderRecord,
-    task: () => Promise<void>,
+    subject: TaskSubject,
+    task: (context: ScanContext) => Promise<void>,
   ): void {
     if (!this.activeTasks.has(subject)) {
       this.activeTasks.add(subject);
       void this.runTask(async () => {
-        await task();
+        await task(this.createContext(() => this.getPriority(subject)));
         this.activeTasks.delete(subject);
       });
     }
+  }
+
+  /** A task that waits for quota can become one that a card depends on. */
+  private getPriority(subject: TaskSubject): QuotaPriority {
+    if (this.detailMessages.some(message => message === subject)) {
+      return 'interactive';
+    }
+    return this.isDeckBelowMinimum ? 'promoted' : 'background';
   }
 
   private async runTask(task: () => Promise<void>): Promise<void> {

@@ -75,5 +75,7 @@ export const isDiscoveryRequired = (
   index: InboxIndex,
   source: CardSource,
 ): boolean =>
-  (source.mode === 'solo' && !isAttributed(source.messages[0])) ||
+  (source.mode === 'solo' &&
+    !isAttributed(source.messages[0]) &&
+    !index.ranking.soloMessages.has(source.messages[0])) ||
   findMissingSearch(index, source) !== null;
