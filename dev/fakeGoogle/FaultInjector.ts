@@ -5,7 +5,7 @@ import type { HttpResponse } from './http';
 
 const OTHER_METHODS = ['userinfo', 'unsubscribe', 'token', 'revoke'] as const;
 
-export const faultSchema = z.strictObject({
+const faultSchema = z.strictObject({
   /**
    * A Google error or `connectionDropped` leaves the request unapplied.
    * `latency`, `responseLost` and `serverErrorAfterApply` apply it.
