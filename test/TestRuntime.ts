@@ -102,6 +102,12 @@ export class TestRuntime extends TestDevice {
     return promise;
   }
 
+  /** Runs `change`, then the work that needs no time to pass. */
+  async applyChange(change: () => unknown): Promise<void> {
+    change();
+    await this.advanceBy(0);
+  }
+
   /** Signs in as `email` through the real use case. */
   async connectAccount(email: string): Promise<void> {
     this.signIn.selectedEmail = email;

@@ -1,4 +1,5 @@
 import { act, render, type RenderResult } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { App } from '../App';
 import { createJestClock } from './createJestClock';
 import { FAKE_VIEWS } from './fakeViews';
@@ -12,21 +13,29 @@ interface RenderOptions extends TestRuntimeOptions {
 }
 
 class RenderedApp extends TestRuntime {
+  /** How many times React has committed a render. */
+  commitCount = 0;
   private view: RenderResult | null = null;
 
   async mount(): Promise<void> {
     const { dependencies, loadRuntime } = this.launch;
     this.view = render(
-      <App
-        dependencies={{ ...dependencies, views: FAKE_VIEWS }}
-        loadRuntime={loadRuntime}
-      />,
+      <Profiler
+        id="app"
+        onRender={() => {
+          this.commitCount += 1;
+        }}
+      >
+        <App
+          dependencies={{ ...dependencies, views: FAKE_VIEWS }}
+          loadRuntime={loadRuntime}
+        />
+      </Profiler>,
     );
     await this.advanceBy(0);
   }
 
-  /** Runs `change` inside `act`, then the work that needs no time to pass. */
-  async applyChange(change: () => unknown): Promise<void> {
+  override async applyChange(change: () => unknown): Promise<void> {
     await act(async () => {
       change();
     });
