@@ -104,7 +104,8 @@ module.exports = {
   },
   rules: {
     'max-lines': ['error', 300],
-    'no-void': ['error', { allowAsStatement: true }],
+    // `void` marks a promise that is deliberately not awaited.
+    'no-void': 'off',
   },
   overrides: [
     {

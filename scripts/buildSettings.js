@@ -10,10 +10,8 @@ if (SWEEPCADE_SERVER_HOST && !HOST_NAME.test(SWEEPCADE_SERVER_HOST)) {
 }
 
 /** The environment variables that Babel inlines into a bundle. */
-module.exports = {
-  buildSettings: {
-    SWEEPCADE_SERVER_HOST,
-    SWEEPCADE_DEBUG_SERVER_URL,
-    SWEEPCADE_GOOGLE,
-  },
+module.exports.buildSettings = {
+  SWEEPCADE_SERVER_HOST,
+  SWEEPCADE_DEBUG_SERVER_URL,
+  SWEEPCADE_GOOGLE,
 };

@@ -9,12 +9,7 @@ import { AppProcess } from './AppProcess';
 import { FakeAuthApi } from './FakeAuthApi';
 import type { ServerRequest } from './FakeServerApi';
 import { FakeTelemetryApi } from './FakeTelemetryApi';
-import {
-  FakeHaptics,
-  FakeLinks,
-  FakeReminders,
-  FakeSplash,
-} from './services/deviceOutput';
+import { FakeHaptics, FakeLinks, FakeReminders } from './services/deviceOutput';
 import {
   FakeAppState,
   FakeBackgroundTasks,
@@ -38,7 +33,6 @@ export class TestDevice {
   readonly links = new FakeLinks();
   readonly backgroundTasks = new FakeBackgroundTasks();
   readonly uncaughtErrors = new FakeUncaughtErrors();
-  readonly splash = new FakeSplash();
   readonly google: GoogleState;
   readonly storage: FakeStorage;
   readonly authApi: FakeAuthApi;
@@ -106,7 +100,7 @@ export class TestDevice {
       },
       backgroundTasks: this.backgroundTasks,
       haptics: this.haptics,
-      splash: this.splash,
+      splash: { hideSplash: () => {} },
     };
   }
 

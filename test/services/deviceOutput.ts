@@ -4,7 +4,6 @@ import type {
   LinkService,
   Reminder,
   ReminderService,
-  SplashService,
 } from '../../src/types/services';
 
 // Stand-ins that record what the app asks the phone to do.
@@ -19,7 +18,6 @@ export class FakeHaptics implements HapticsService {
 
 export class FakeLinks implements LinkService {
   readonly openedUrls: string[] = [];
-  hasOpenedSystemSettings = false;
   /** Makes `openUrl` reject, as it does when no app handles the address. */
   isFailing = false;
 
@@ -30,9 +28,7 @@ export class FakeLinks implements LinkService {
     this.openedUrls.push(url);
   }
 
-  async openSystemSettings(): Promise<void> {
-    this.hasOpenedSystemSettings = true;
-  }
+  async openSystemSettings(): Promise<void> {}
 }
 
 export class FakeReminders implements ReminderService {
@@ -52,13 +48,5 @@ export class FakeReminders implements ReminderService {
 
   async replaceReminders(reminders: Reminder[]): Promise<void> {
     this.scheduledReminders = reminders;
-  }
-}
-
-export class FakeSplash implements SplashService {
-  isVisible = true;
-
-  hideSplash(): void {
-    this.isVisible = false;
   }
 }
