@@ -20,6 +20,12 @@ type SenderChanges = Partial<
   Pick<SenderRecord, 'isCounted' | 'searchRevision' | 'reviewRevision'>
 >;
 
+/** Too few for a BULK card: these change their mode when the group's size does. */
+const getUngroupedMessages = (sender: SenderRecord | null): MessageRecord[] =>
+  sender && sender.groupMessages.size < MIN_GROUP_SIZE
+    ? [...sender.groupMessages]
+    : [];
+
 /**
  * The in-memory cache of one account's ids and senders. Records change only
  * through its update methods, which keep `ranking` in step.
@@ -70,18 +76,35 @@ export class InboxIndex {
   }
 
   updateMessage(message: MessageRecord, changes: Partial<MessageRecord>): void {
-    const previousSender = message.sender;
-    this.unlinkMessage(message);
-    Object.assign(message, changes);
-    this.linkMessage(message);
-    this.ranking.rankMessage(message);
-    if (message.sender) {
-      this.rankSender(message.sender);
+    this.updateMessages([message], () => changes);
+  }
+
+  /** Ranks each affected sender once, however many of its messages change. */
+  updateMessages(
+    messages: MessageRecord[],
+    getChanges: (message: MessageRecord) => Partial<MessageRecord>,
+  ): void {
+    const affectedSenders = new Set<SenderRecord | null>();
+    const affectedMessages = [...messages];
+    for (const message of messages) {
+      const previousSender = message.sender;
+      this.unlinkMessage(message);
+      Object.assign(message, getChanges(message));
+      affectedMessages.push(...getUngroupedMessages(message.sender));
+      this.linkMessage(message);
+      if (previousSender !== message.sender) {
+        previousSender?.messages.delete(message);
+        message.sender?.messages.add(message);
+      }
+      affectedSenders.add(previousSender).add(message.sender);
     }
-    if (previousSender && previousSender !== message.sender) {
-      previousSender.messages.delete(message);
-      this.rankSender(previousSender);
+    for (const sender of affectedSenders) {
+      if (sender) {
+        this.ranking.rankSender(sender);
+        affectedMessages.push(...getUngroupedMessages(sender));
+      }
     }
+    affectedMessages.forEach(message => this.ranking.rankMessage(message));
   }
 
   updateSender(sender: SenderRecord, changes: SenderChanges): void {
@@ -170,17 +193,8 @@ export class InboxIndex {
     this.messageById.forEach(message => this.ranking.rankMessage(message));
   }
 
-  private rankSender(sender: SenderRecord): void {
-    this.ranking.rankSender(sender);
-    // At this size, one message more or less moves the others between modes.
-    if (sender.groupMessages.size <= MIN_GROUP_SIZE) {
-      sender.groupMessages.forEach(other => this.ranking.rankMessage(other));
-    }
-  }
-
   private linkMessage(message: MessageRecord): void {
     this.adjustCounts(message, 1);
-    message.sender?.messages.add(message);
     if (isGroupable(message)) {
       message.sender?.groupMessages.add(message);
     }

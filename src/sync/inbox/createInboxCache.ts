@@ -18,22 +18,20 @@ export const createInboxCache = (
 ): InboxCache => {
   const claimedIdsByActionId = new Map<string, Set<string>>();
 
-  const adjustClaimCount = (id: string, delta: number): void => {
-    const message = index.getOrCreateMessage(id);
-    index.updateMessage(message, { claimCount: message.claimCount + delta });
-  };
+  const getMessages = (ids: string[]): MessageRecord[] =>
+    ids.map(id => index.getOrCreateMessage(id));
+
+  const adjustClaimCounts = (ids: string[], delta: number): void =>
+    index.updateMessages(getMessages(ids), ({ claimCount }) => ({
+      claimCount: claimCount + delta,
+    }));
 
   const recordChanges = (
     ids: string[],
     changes: Partial<MessageRecord>,
   ): void => {
-    const revision = index.createRevision();
-    for (const id of ids) {
-      index.updateMessage(index.getOrCreateMessage(id), {
-        ...changes,
-        revision,
-      });
-    }
+    const revisedChanges = { ...changes, revision: index.createRevision() };
+    index.updateMessages(getMessages(ids), () => revisedChanges);
   };
 
   return {
@@ -46,23 +44,19 @@ export const createInboxCache = (
 
     claimMessages: (actionId, ids) => {
       const claimedIds = claimedIdsByActionId.get(actionId) ?? new Set();
+      const previousCount = claimedIds.size;
+      ids.forEach(id => claimedIds.add(id));
       claimedIdsByActionId.set(actionId, claimedIds);
-      for (const id of ids) {
-        if (!claimedIds.has(id)) {
-          claimedIds.add(id);
-          adjustClaimCount(id, 1);
-        }
-      }
+      adjustClaimCounts([...claimedIds].slice(previousCount), 1);
       listeners.onCardsChange();
     },
 
     releaseMessages: (actionId, ids) => {
       const claimedIds = claimedIdsByActionId.get(actionId) ?? new Set();
-      for (const id of ids ?? [...claimedIds]) {
-        if (claimedIds.delete(id)) {
-          adjustClaimCount(id, -1);
-        }
-      }
+      const releasedIds = (ids ?? [...claimedIds]).filter(id =>
+        claimedIds.delete(id),
+      );
+      adjustClaimCounts(releasedIds, -1);
       if (claimedIds.size === 0) {
         claimedIdsByActionId.delete(actionId);
       }

@@ -89,6 +89,18 @@ describe('a claim', () => {
     expect(inbox.getCardNames()).toEqual(['news', 'deals', 'club']);
   });
 
+  it("takes the sender's last message out of SOLO when it is released", async () => {
+    const inbox = await scanInbox(MESSAGES);
+    inbox.cache.claimMessages('action', inbox.getTopCard().messageIds.slice(1));
+
+    inbox.cache.releaseMessages('action');
+
+    expect(inbox.getDeck()).toMatchObject({
+      bulkMessageCount: 16,
+      soloMessageCount: 0,
+    });
+  });
+
   it('outlasts the release of another claim on the same mail', async () => {
     const inbox = await scanInbox(MESSAGES);
     const { messageIds } = inbox.getTopCard();
