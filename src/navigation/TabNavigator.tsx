@@ -28,10 +28,15 @@ export const TabNavigator = ({
     <DrawerLayout isEdgeSwipeEnabled={tabName === 'Swipe'}>
       <Tab.Navigator
         tabBar={renderTabBar}
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, freezeOnBlur: true }}
         screenLayout={renderScreenLayout}
       >
-        <Tab.Screen name="Swipe" component={SwipeScreen} />
+        <Tab.Screen
+          name="Swipe"
+          component={SwipeScreen}
+          // It opens unsubscribe prompts while another tab has focus.
+          options={{ freezeOnBlur: false }}
+        />
         <Tab.Screen name="History" component={HistoryScreen} />
         <Tab.Screen name="Stats" component={StatsScreen} />
         <Tab.Screen name="Badges" component={BadgesScreen} />

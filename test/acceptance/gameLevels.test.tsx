@@ -25,6 +25,12 @@ test('acceptance check 12: Level up', async () => {
   expect(screen.getByText('Sweeper')).toBeOnTheScreen();
 });
 
+test('a level-up covers the tab bar', async () => {
+  await reachLevelTwo();
+
+  expect(screen.queryAllByRole('tab')).toEqual([]);
+});
+
 test('a swipe below the threshold raises the score without a level-up', async () => {
   await renderApp({ messages, points: 247 });
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { openTab, press, pressButton } from '../interactions';
 import { buildShopMail } from '../queueHelpers';
 import { renderApp } from '../renderApp';
-import { swipeCard } from './gestures';
+import { getTopCard, swipeCard } from './gestures';
 
 const swipeLargeCard = async (messageCount = 300) => {
   const app = await renderApp({
@@ -38,6 +38,19 @@ describe('the early archive offer', () => {
     expect(app.mailbox.getInboxIds()).toHaveLength(300);
   });
 
+  test('shows the undo card of the swipe that opened it', async () => {
+    await swipeLargeCard();
+    await pressButton('Undo');
+    expect(getTopCard()).toHaveAccessibleName(/^Shop, 300 emails/);
+  });
+
+  test('follows a level-up from the same swipe', async () => {
+    await renderApp({ messages: [buildShopMail(300)], points: 249 });
+    await swipeCard('left');
+    await pressButton('Keep going');
+    expect(screen.getByText('That’s a lot of mail')).toBeOnTheScreen();
+  });
+
   test('is not repeated after a refusal', async () => {
     const app = await swipeLargeCard();
     await pressButton('Check each email first');
@@ -55,6 +68,23 @@ describe('the early archive offer', () => {
     expect(app.mailbox.getInboxIds()).toEqual([]);
   });
 });
+
+test('the status row says that mail archived early has left the inbox', async () => {
+  await swipeLargeCard();
+  await pressButton('Clear my inbox now');
+  expect(screen.getByText('300 out · checking')).toBeVisible();
+});
+
+test.each(['Stats', 'Badges'])(
+  '%s says that pending mail is not counted yet',
+  async tabName => {
+    await swipeLargeCard(200);
+    await openTab(tabName);
+    expect(
+      screen.getByText('200 pending emails aren’t counted yet.'),
+    ).toBeVisible();
+  },
+);
 
 test('a reset asks again when mail that was archived early cannot be put back', async () => {
   const app = await swipeLargeCard();

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useUndoAction } from '../../hooks/useUndoAction';
 import { colors } from '../../theme/tokens';
 import type { Action } from '../../types/action';
 import { retryAction } from '../../usecases/retryAction';
-import { undoAction } from '../../usecases/undoAction';
 import { canRetry, canUndo } from '../../utils/actionState';
 import { Chip } from '../ui/Chip';
 import { SmallButton } from '../ui/SmallButton';
@@ -21,11 +20,12 @@ export const ActionButtons = ({
 }: ActionButtonsProps): ReactElement => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const undoAction = useUndoAction();
   if (action.state === 'undoing' || action.state === 'undone') {
     return <Chip label={t(`history.state.${action.state}`)} />;
   }
   return (
-    <View>
+    <>
       {canRetry(action) && (
         <SmallButton
           label={t('common.retry')}
@@ -38,9 +38,9 @@ export const ActionButtons = ({
         <SmallButton
           label={t('common.undo')}
           accessibilityLabel={t('history.undoLabel', { sender: senderLabel })}
-          onPress={() => dispatch(undoAction(action.id))}
+          onPress={() => undoAction(action)}
         />
       )}
-    </View>
+    </>
   );
 };

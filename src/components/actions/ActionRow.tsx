@@ -10,10 +10,9 @@ import { formatTime } from '../../utils/formatDate';
 import { formatPoints } from '../../utils/formatNumber';
 import { BodyText } from '../ui/BodyText';
 import { Icon } from '../ui/Icon';
-import { Panel } from '../ui/Panel';
 import { PixelText } from '../ui/PixelText';
 import { SegmentedBar } from '../ui/SegmentedBar';
-import { SenderTile } from '../ui/SenderTile';
+import { SenderPanel } from '../ui/SenderPanel';
 import { ActionButtons } from './ActionButtons';
 import { describeAction } from './describeAction';
 
@@ -50,58 +49,55 @@ export const ActionRow = memo(({ action }: ActionRowProps): ReactElement => {
   const senderLabel = action.senderName || t('common.unknownSender');
   const time = formatTime(action.createdAt);
   return (
-    <Panel borderColor={borderColor} style={styles.row}>
-      <SenderTile address={action.senderAddress ?? action.senderName} />
-      <View accessible style={styles.text}>
-        <BodyText isBold numberOfLines={1}>
-          {senderLabel}
+    <SenderPanel
+      address={action.senderAddress ?? action.senderName}
+      name={senderLabel}
+      borderColor={borderColor}
+      buttons={<ActionButtons action={action} senderLabel={senderLabel} />}
+    >
+      <View style={styles.headlineRow}>
+        <Icon name={icon} size={14} color={color} />
+        <BodyText
+          size={13}
+          color={color}
+          style={[styles.text, state === 'undone' && styles.undone]}
+        >
+          {headline}
         </BodyText>
-        <View style={styles.headlineRow}>
-          <Icon name={icon} size={14} color={color} />
-          <BodyText
-            size={13}
-            color={color}
-            style={[styles.text, state === 'undone' && styles.undone]}
-          >
-            {headline}
-          </BodyText>
-        </View>
-        {notes.filter(Boolean).map((note, index) => (
-          <BodyText key={index} size={12} color={colors.textMediumEmphasis}>
-            {note}
-          </BodyText>
-        ))}
-        <View style={styles.statusRow}>
-          <BodyText size={12} color={colors.textLowEmphasis}>
-            {state === 'undoing' || state === 'undone'
-              ? time
-              : t('history.timeAndState', {
-                  time,
-                  state: t(`history.state.${state}`),
-                })}
-          </BodyText>
-          {(state === 'pending' || state === 'done') && (
-            <PixelText size={8} color={colors.points}>
-              {formatPoints(action.points)}
-            </PixelText>
-          )}
-        </View>
-        {progress.messageCount > 1 && (
-          <SegmentedBar
-            progress={progress.processedCount / progress.messageCount}
-            color={color}
-            height={6}
-            style={styles.progress}
-          />
+      </View>
+      {notes.filter(Boolean).map((note, index) => (
+        <BodyText key={index} size={12} color={colors.textMediumEmphasis}>
+          {note}
+        </BodyText>
+      ))}
+      <View style={styles.statusRow}>
+        <BodyText size={12} color={colors.textLowEmphasis}>
+          {state === 'undoing' || state === 'undone'
+            ? time
+            : t('history.timeAndState', {
+                time,
+                state: t(`history.state.${state}`),
+              })}
+        </BodyText>
+        {(state === 'pending' || state === 'done') && (
+          <PixelText size={8} color={colors.points}>
+            {formatPoints(action.points)}
+          </PixelText>
         )}
       </View>
-      <ActionButtons action={action} senderLabel={senderLabel} />
-    </Panel>
+      {progress.messageCount > 1 && (
+        <SegmentedBar
+          progress={progress.processedCount / progress.messageCount}
+          color={color}
+          height={6}
+          style={styles.progress}
+        />
+      )}
+    </SenderPanel>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
   headlineRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   statusRow: {

@@ -99,6 +99,7 @@ export const describeAction = (
           },
         ),
         notes: [
+          action.isArchivedEarly && t('history.note.archivedEarly'),
           describeUnsubscribeResult(action, t),
           describeFailure(action, t),
         ],

@@ -52,9 +52,9 @@ export const CardDeck = ({
 
   return (
     <View onLayout={handleLayout} style={styles.deck}>
-      {cards.length === 0 && placeholder}
-      <GreyscaleContext value={isDisabled}>
-        <MaxFontScaleContext value={layout.fontScale}>
+      <MaxFontScaleContext value={layout.fontScale}>
+        {cards.length === 0 && placeholder}
+        <GreyscaleContext value={isDisabled}>
           <StackEdges cardCount={cards.length} />
           {entries.map(entry => (
             <SwipeableCard
@@ -67,8 +67,8 @@ export const CardDeck = ({
               {...handlers}
             />
           ))}
-        </MaxFontScaleContext>
-      </GreyscaleContext>
+        </GreyscaleContext>
+      </MaxFontScaleContext>
     </View>
   );
 };

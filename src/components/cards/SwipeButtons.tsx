@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GreyscaleContext } from '../../hooks/useColorFilter';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { useMaxRowFontScale } from '../../hooks/useMaxRowFontScale';
 import {
   ACTION_STYLES,
   SWIPE_DIRECTIONS,
   SWIPE_TYPES,
 } from '../../theme/actionStyles';
-import { colors, COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
+import { colors, spacing } from '../../theme/tokens';
 import type { SwipeType } from '../../types/action';
 import { BodyText } from '../ui/BodyText';
 import { Icon } from '../ui/Icon';
@@ -25,6 +26,7 @@ export const SwipeButtons = ({
   isDisabled = false,
 }: SwipeButtonsProps): ReactElement => {
   const isCompact = useIsCompact();
+  const maxFontScale = useMaxRowFontScale();
   return (
     <GreyscaleContext value={isDisabled}>
       <View style={styles.row}>
@@ -55,7 +57,7 @@ export const SwipeButtons = ({
                 size={13}
                 color={color}
                 align="center"
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                maxFontSizeMultiplier={maxFontScale}
               >
                 {getLabel(type)}
               </BodyText>

@@ -87,7 +87,9 @@ export const SwipeableCard = ({
     hasLongPress: card.mode === 'bulk',
   });
 
-  const minScale = useReducedMotion() ? 1 : NEXT_CARD_SCALE;
+  const isMotionReduced = useReducedMotion();
+  const minScale = isMotionReduced ? 1 : NEXT_CARD_SCALE;
+  const maxTiltDegrees = isMotionReduced ? 0 : MAX_TILT_DEGREES;
   const promotion = useDerivedValue(() =>
     withTiming(position === 'next' ? 0 : 1, { duration: EXIT_DURATION_MS }),
   );
@@ -96,7 +98,7 @@ export const SwipeableCard = ({
     const tilt = interpolate(
       translationX.get() / layout.width,
       [-0.6, 0.6],
-      [-MAX_TILT_DEGREES, MAX_TILT_DEGREES],
+      [-maxTiltDegrees, maxTiltDegrees],
       'clamp',
     );
     return {

@@ -8,14 +8,13 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useUndoAction } from '../../hooks/useUndoAction';
 import { useUnexpiredAction } from '../../hooks/useUnexpiredAction';
 import { ACTION_STYLES } from '../../theme/actionStyles';
 import { colors, COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
 import type { Action } from '../../types/action';
-import { undoAction } from '../../usecases/undoAction';
 import { BodyText } from '../ui/BodyText';
 import { Icon } from '../ui/Icon';
 import { Panel } from '../ui/Panel';
@@ -57,7 +56,7 @@ const CountdownBar = ({ action }: ActionProps): ReactElement => {
 
 const UndoPanel = ({ action }: ActionProps): ReactElement => {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const undoAction = useUndoAction();
   const isMotionReduced = useReducedMotion();
   const { color, icon } = ACTION_STYLES[action.type];
   const verb = t(`swipe.undo.${action.type}`);
@@ -82,10 +81,7 @@ const UndoPanel = ({ action }: ActionProps): ReactElement => {
         </BodyText>{' '}
         · {sender}
       </BodyText>
-      <Touchable
-        onPress={() => dispatch(undoAction(action.id))}
-        style={styles.button}
-      >
+      <Touchable onPress={() => undoAction(action)} style={styles.button}>
         <PixelText size={10} color={colors.points}>
           {t('common.undo')}
         </PixelText>

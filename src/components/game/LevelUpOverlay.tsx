@@ -5,7 +5,6 @@ import Animated from 'react-native-reanimated';
 import { getNextLevel } from '../../game/levels';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useBackHandler } from '../../hooks/useBackHandler';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { selectLevel } from '../../store/selectors/gameSelectors';
 import { levelUpDismissed } from '../../store/slices/gameSlice';
@@ -16,6 +15,7 @@ import { Button } from '../ui/Button';
 import { Confetti } from '../ui/Confetti';
 import { Glow } from '../ui/Glow';
 import { Mascot } from '../ui/Mascot';
+import { ModalLayer } from '../ui/ModalLayer';
 import { PixelText } from '../ui/PixelText';
 import { Screen } from '../ui/Screen';
 import { LevelTrack } from './LevelTrack';
@@ -34,53 +34,55 @@ export const LevelUpOverlay = (): ReactElement => {
     dispatch(levelUpDismissed()),
   );
   useRewardFeedback(t('game.levelUp.announcement', { number, name }));
-  useBackHandler(true, startFadeOut);
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
-      <Screen hasStars hasGrid>
-        <View style={[styles.content, isCompact && styles.compactContent]}>
-          <PixelText
-            accessibilityRole="header"
-            size={isCompact ? 24 : 32}
-            color={colors.points}
-            shadowColor={colors.titleShadow}
-            align="center"
-          >
-            {t('game.levelUp.title')}
-          </PixelText>
-          <View style={styles.mascot}>
-            <Glow size={isCompact ? 150 : 250} />
-            <Confetti height={isCompact ? 120 : 220} />
-            <Mascot isHopping level={number} scale={isCompact ? 5 : 9} />
-          </View>
-          <View style={styles.captions}>
-            <PixelText color={colors.textMediumEmphasis}>
-              {t('game.levelNumber', { number })}
-            </PixelText>
-            <PixelText size={isCompact ? 16 : 24}>{name}</PixelText>
-            <BodyText
-              size={isCompact ? 13 : 16}
-              color={colors.textMediumEmphasis}
+    <ModalLayer hasScrim={false} onClose={startFadeOut}>
+      <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+        <Screen hasStars hasGrid>
+          <View style={[styles.content, isCompact && styles.compactContent]}>
+            <PixelText
+              accessibilityRole="header"
+              size={isCompact ? 24 : 32}
+              color={colors.points}
+              shadowColor={colors.titleShadow}
               align="center"
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             >
-              {nextLevel
-                ? t('game.levelUp.nextLevel', {
-                    name: t(`game.levels.${nextLevel.id}`),
-                    points: nextLevel.minPoints,
-                  })
-                : t('game.levelUp.topLevel')}
-            </BodyText>
+              {t('game.levelUp.title')}
+            </PixelText>
+            <View style={styles.mascot}>
+              <Glow size={isCompact ? 150 : 250} />
+              <Confetti height={isCompact ? 120 : 220} />
+              <Mascot isHopping level={number} scale={isCompact ? 5 : 9} />
+            </View>
+            <View style={styles.captions}>
+              <PixelText color={colors.textMediumEmphasis}>
+                {t('game.levelNumber', { number })}
+              </PixelText>
+              <PixelText size={isCompact ? 16 : 24}>{name}</PixelText>
+              <BodyText
+                size={isCompact ? 13 : 16}
+                color={colors.textMediumEmphasis}
+                align="center"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              >
+                {nextLevel
+                  ? t('game.levelUp.nextLevel', {
+                      name: t(`game.levels.${nextLevel.id}`),
+                      points: nextLevel.minPoints,
+                    })
+                  : t('game.levelUp.topLevel')}
+              </BodyText>
+            </View>
+            <LevelTrack levelNumber={number} />
+            <Button label={t('game.levelUp.continue')} onPress={startFadeOut} />
+            {/* Below the swipe buttons' row, so a repeated tap cannot undo. */}
+            <View style={styles.undoRow}>
+              <UndoCard />
+            </View>
           </View>
-          <LevelTrack levelNumber={number} />
-          <View style={styles.undoRow}>
-            <UndoCard />
-          </View>
-          <Button label={t('game.levelUp.continue')} onPress={startFadeOut} />
-        </View>
-      </Screen>
-    </Animated.View>
+        </Screen>
+      </Animated.View>
+    </ModalLayer>
   );
 };
 
@@ -88,8 +90,9 @@ const styles = StyleSheet.create({
   content: {
     flex: 1,
     gap: spacing.lg,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
     paddingTop: 2 * spacing.xl,
+    paddingBottom: spacing.xs,
   },
   compactContent: { gap: spacing.sm, paddingTop: spacing.lg },
   mascot: { flex: 1, alignItems: 'center', justifyContent: 'center' },

@@ -2,9 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMaxRowFontScale } from '../../hooks/useMaxRowFontScale';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useTimeout } from '../../hooks/useTimeout';
-import { COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { BodyText } from '../ui/BodyText';
 import { Panel } from '../ui/Panel';
 import { PixelText } from '../ui/PixelText';
@@ -31,6 +32,7 @@ export const RewardBanner = ({
 }: RewardBannerProps): ReactElement => {
   const { top } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const maxFontScale = useMaxRowFontScale();
   useRewardFeedback(`${title}: ${message}`);
   useTimeout(onTimeout, DURATION_MS);
   return (
@@ -48,7 +50,7 @@ export const RewardBanner = ({
           <BodyText
             isBold
             numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScale}
           >
             {message}
           </BodyText>
@@ -72,5 +74,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingVertical: 0,
   },
-  text: { flex: 1, gap: 2, paddingLeft: spacing.sm },
+  text: { flex: 1, gap: 2, paddingTop: spacing.xs, paddingLeft: spacing.sm },
 });

@@ -6,6 +6,7 @@ import { getActiveStreak } from '../../game/streak';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useLocalDate } from '../../hooks/useLocalDate';
+import { useMaxRowFontScale } from '../../hooks/useMaxRowFontScale';
 import {
   selectLevel,
   selectPoints,
@@ -14,6 +15,7 @@ import {
 import type { IconName } from '../../theme/actionStyles';
 import { colors, spacing } from '../../theme/tokens';
 import { formatNumber } from '../../utils/formatNumber';
+import { MaxFontScaleContext } from '../ui/BodyText';
 import { Icon } from '../ui/Icon';
 import { Mascot } from '../ui/Mascot';
 import { Panel } from '../ui/Panel';
@@ -42,6 +44,7 @@ export const ScoreBar = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
+  const maxFontScale = useMaxRowFontScale();
   const points = useAppSelector(selectPoints);
   const { id, number } = useAppSelector(selectLevel);
   const streak = useAppSelector(selectStreak);
@@ -58,34 +61,40 @@ export const ScoreBar = (): ReactElement => {
       accessibilityHint={t('game.scoreBar.hint')}
       onPress={() => navigation.navigate('Tabs', { screen: 'Stats' })}
     >
-      <Panel style={styles.panel}>
-        <Mascot level={number} scale={2} />
-        <View style={styles.level}>
-          <View style={styles.caption}>
-            <PixelText
-              size={8}
-              color={colors.textMediumEmphasis}
-              numberOfLines={1}
-              style={styles.name}
-            >
-              {isNarrow
-                ? t('game.scoreBar.shortLevel', { number })
-                : t(`game.scoreBar.levels.${id}`)}
-            </PixelText>
-            <PixelText size={10} color={colors.points}>
-              {formatNumber(points)}
-            </PixelText>
+      <MaxFontScaleContext value={maxFontScale}>
+        <Panel style={styles.panel}>
+          <Mascot level={number} scale={2} />
+          <View style={styles.level}>
+            <View style={styles.caption}>
+              <PixelText
+                size={8}
+                color={colors.textMediumEmphasis}
+                numberOfLines={1}
+                style={styles.name}
+              >
+                {isNarrow
+                  ? t('game.scoreBar.shortLevel', { number })
+                  : t(`game.scoreBar.levels.${id}`)}
+              </PixelText>
+              <PixelText size={10} color={colors.points}>
+                {formatNumber(points)}
+              </PixelText>
+            </View>
+            <LevelBar
+              points={points}
+              height={8}
+              trackColor={colors.surfaceElevated}
+              gapColor={colors.surface}
+            />
           </View>
-          <LevelBar
-            points={points}
-            height={8}
-            trackColor={colors.surfaceElevated}
-            gapColor={colors.surface}
+          <Counter icon="fire" color={colors.warning} count={activeStreak} />
+          <Counter
+            icon="shield"
+            color={colors.archive}
+            count={streak.shields}
           />
-        </View>
-        <Counter icon="fire" color={colors.warning} count={activeStreak} />
-        <Counter icon="shield" color={colors.archive} count={streak.shields} />
-      </Panel>
+        </Panel>
+      </MaxFontScaleContext>
     </Touchable>
   );
 };

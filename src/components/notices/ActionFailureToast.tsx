@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useHaptics } from '../../hooks/useHaptics';
+import { useUndoAction } from '../../hooks/useUndoAction';
 import { selectRecentAction } from '../../store/selectors/actionSelectors';
 import { colors } from '../../theme/tokens';
 import type { Action } from '../../types/action';
 import { retryAction } from '../../usecases/retryAction';
-import { undoAction } from '../../usecases/undoAction';
 import { canRetry, canUndo } from '../../utils/actionState';
 import type { ButtonAction } from '../ui/Button';
 import { Toast } from '../ui/Toast';
@@ -26,6 +26,7 @@ export const ActionFailureToast = ({
 }: ActionFailureToastProps): ReactElement => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const undoAction = useUndoAction();
   const playHaptic = useHaptics();
   const currentAction = useAppSelector(state =>
     selectRecentAction(state, action.id),
@@ -48,7 +49,7 @@ export const ActionFailureToast = ({
   if (currentAction?.state === 'failed' && canUndo(currentAction)) {
     buttons.push({
       label: t('common.undo'),
-      onPress: () => dispatch(undoAction(action.id)),
+      onPress: () => undoAction(action),
     });
   }
   if (currentAction && canRetry(currentAction) && hasRetriesLeft) {

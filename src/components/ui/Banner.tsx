@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useMaxRowFontScale } from '../../hooks/useMaxRowFontScale';
 import type { IconName } from '../../theme/actionStyles';
-import { colors, COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
+import { colors, spacing } from '../../theme/tokens';
 import { BodyText } from './BodyText';
 import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
@@ -27,19 +28,20 @@ export const Banner = ({
   action,
   style,
 }: BannerProps): ReactElement => {
+  const maxFontScale = useMaxRowFontScale();
   useAnnouncement(title);
   return (
     <Panel borderColor={color} style={[styles.banner, style]}>
       <Icon name={icon} color={color} />
       <View accessible accessibilityRole="alert" style={styles.text}>
-        <BodyText isBold size={13} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <BodyText isBold size={13} maxFontSizeMultiplier={maxFontScale}>
           {title}
         </BodyText>
         {message !== undefined && (
           <BodyText
             size={13}
             color={colors.textMediumEmphasis}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScale}
           >
             {message}
           </BodyText>

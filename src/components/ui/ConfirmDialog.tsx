@@ -4,12 +4,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { IconName } from '../../theme/actionStyles';
-import { colors, radii, spacing } from '../../theme/tokens';
-import { BodyText } from './BodyText';
+import { colors, COMPACT_FONT_SCALE, radii, spacing } from '../../theme/tokens';
+import { BodyText, MaxFontScaleContext } from './BodyText';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { ModalLayer } from './ModalLayer';
 import { Panel } from './Panel';
+
+const MAX_WIDTH = 400;
 
 interface ConfirmDialogProps {
   isOpen: boolean;
@@ -25,8 +27,11 @@ interface ConfirmDialogProps {
   onCancel: () => void;
   /** Rendered between `message` and the buttons. */
   children?: ReactNode;
+  /** Rendered below the dialog, above the scrim. */
+  footer?: ReactNode;
 }
 
+/** Ignores taps outside it, which may be meant for the screen that it just covered. */
 export const ConfirmDialog = ({
   isOpen,
   icon,
@@ -39,6 +44,7 @@ export const ConfirmDialog = ({
   onConfirm,
   onCancel,
   children,
+  footer,
 }: ConfirmDialogProps): ReactElement | null => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -47,11 +53,14 @@ export const ConfirmDialog = ({
     return null;
   }
   return (
-    <ModalLayer onClose={onCancel}>
+    <ModalLayer hasScrim={false} onClose={onCancel}>
       <View
         style={[
           styles.container,
-          { marginTop: insets.top, marginBottom: insets.bottom },
+          {
+            paddingTop: insets.top + spacing.sm,
+            paddingBottom: insets.bottom + spacing.sm,
+          },
         ]}
       >
         <Panel role="alertdialog" borderColor={color} style={styles.dialog}>
@@ -65,6 +74,7 @@ export const ConfirmDialog = ({
                 accessibilityRole="header"
                 isBold
                 size={18}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 style={styles.title}
               >
                 {title}
@@ -72,6 +82,8 @@ export const ConfirmDialog = ({
             </View>
             <BodyText color={colors.textMediumEmphasis}>{message}</BodyText>
             {children}
+          </ScrollView>
+          <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
             <View style={styles.buttons}>
               <Button
                 label={confirmLabel}
@@ -85,8 +97,9 @@ export const ConfirmDialog = ({
                 onPress={onCancel}
               />
             </View>
-          </ScrollView>
+          </MaxFontScaleContext>
         </Panel>
+        {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </ModalLayer>
   );
@@ -97,18 +110,20 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.xl,
-    pointerEvents: 'box-none',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.scrim,
   },
   dialog: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 400,
+    maxWidth: MAX_WIDTH,
     padding: 0,
     borderRadius: radii.card,
   },
-  content: { gap: spacing.lg, padding: spacing.lg },
+  content: { gap: spacing.lg, padding: spacing.lg, paddingBottom: 0 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
-  buttons: { gap: spacing.sm },
+  title: { flex: 1, minWidth: 0 },
+  buttons: { gap: spacing.sm, padding: spacing.lg },
+  footer: { width: '100%', maxWidth: MAX_WIDTH },
 });

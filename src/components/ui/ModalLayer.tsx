@@ -10,12 +10,18 @@ import { useModalRegistration } from './ModalHost';
 const FADE_DURATION_MS = 150;
 
 interface ModalLayerProps {
+  /** False when `children` cover the window themselves. */
+  hasScrim?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
-/** A full-window scrim. A tap on it, Android's back button or the screen reader's escape gesture calls `onClose`. */
+/**
+ * Covers the window. A tap on the scrim, Android's back button or the screen
+ * reader's escape gesture calls `onClose`.
+ */
 export const ModalLayer = ({
+  hasScrim = true,
   onClose,
   children,
 }: ModalLayerProps): ReactElement => {
@@ -32,12 +38,14 @@ export const ModalLayer = ({
         exiting={FadeOut.duration(FADE_DURATION_MS)}
         style={StyleSheet.absoluteFill}
       >
-        <Pressable
-          accessibilityRole="button"
-          accessibilityLabel={t('common.close')}
-          onPress={() => onClose()}
-          style={[StyleSheet.absoluteFill, styles.scrim]}
-        />
+        {hasScrim && (
+          <Pressable
+            accessibilityRole="button"
+            accessibilityLabel={t('common.close')}
+            onPress={() => onClose()}
+            style={[StyleSheet.absoluteFill, styles.scrim]}
+          />
+        )}
         {children}
       </Animated.View>
     </Portal>

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { useColorFilter } from '../../hooks/useColorFilter';
 import { colors, COMPACT_FONT_SCALE, fonts } from '../../theme/tokens';
+import { MaxFontScaleContext } from './BodyText';
 
 /** The font draws each glyph on a grid of this many pixels per side. */
 const GLYPH_GRID_SIZE = 8;
@@ -25,6 +26,10 @@ export const PixelText = ({
   ...textProps
 }: PixelTextProps): ReactElement => {
   const filterColor = useColorFilter();
+  const maxFontScale = Math.min(
+    useContext(MaxFontScaleContext),
+    COMPACT_FONT_SCALE,
+  );
   const pixelSize = size / GLYPH_GRID_SIZE;
   const textStyle: TextStyle = {
     fontSize: size,
@@ -41,7 +46,7 @@ export const PixelText = ({
   };
   return (
     <Text
-      maxFontSizeMultiplier={size >= MIN_DISPLAY_SIZE ? 1 : COMPACT_FONT_SCALE}
+      maxFontSizeMultiplier={size >= MIN_DISPLAY_SIZE ? 1 : maxFontScale}
       style={[
         styles.text,
         textStyle,

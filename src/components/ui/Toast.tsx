@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeInUp } from 'react-native-reanimated';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useMaxRowFontScale } from '../../hooks/useMaxRowFontScale';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useTimeout } from '../../hooks/useTimeout';
 import type { IconName } from '../../theme/actionStyles';
-import { colors, COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
+import { colors, spacing } from '../../theme/tokens';
 import { BodyText } from './BodyText';
 import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
@@ -38,6 +39,7 @@ export const Toast = ({
 }: ToastProps): ReactElement => {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
+  const maxFontScale = useMaxRowFontScale();
   useAnnouncement(message);
   useTimeout(
     onDismiss,
@@ -66,7 +68,7 @@ export const Toast = ({
             accessibilityRole="alert"
             isBold
             size={13}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScale}
             style={styles.message}
           >
             {message}

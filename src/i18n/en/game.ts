@@ -39,6 +39,8 @@ export const game = {
     earned: { title: 'Shield earned', message: 'It covers one missed day' },
     consumed: { title: 'Shield used', message: 'Your streak lives on' },
   },
+  uncountedMail_one: '1 pending email isn’t counted yet.',
+  uncountedMail_other: '{{count, number}} pending emails aren’t counted yet.',
   session: {
     cleaned: 'cleaned',
     points: 'points',

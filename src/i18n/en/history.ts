@@ -35,8 +35,7 @@ export const history = {
     archive: 'Archiving {{processedCount, number}} of {{messageCount, number}}',
     trash: 'Deleting {{processedCount, number}} of {{messageCount, number}}',
     inbox: 'Keeping',
-    early:
-      'Out of the inbox · {{processedCount, number}} of {{messageCount, number}} checked',
+    early: 'Checking {{processedCount, number}} of {{messageCount, number}}',
   },
   done: {
     archive: 'Archived {{emails}}',
@@ -71,6 +70,7 @@ export const history = {
     failed: 'Not blocked: Gmail didn’t create the filter',
   },
   note: {
+    archivedEarly: 'Already out of your inbox',
     keptNewest: 'Kept the newest',
     skipped:
       '{{count, number}} left alone: starred, already moved or from another address',

@@ -15,6 +15,7 @@ export const notices = {
   retryInHistory: 'You can retry from History.',
   actionNotStored: 'That move couldn’t be saved, so your mail wasn’t changed.',
   queueFull: 'Too many moves are waiting for Gmail. Give them a moment.',
+  undoStarted: 'Bringing back mail from {{sender}}',
   undoIncomplete_one: '1 email couldn’t be restored.',
   undoIncomplete_other: '{{count, number}} emails couldn’t be restored.',
   unsubscribeFailed: 'Couldn’t unsubscribe from {{sender}}.',

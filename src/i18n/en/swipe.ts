@@ -40,6 +40,7 @@ export const swipe = {
     scanning: 'Scanning {{done, number}} of {{total, number}}',
     waitingForQuota: 'Waiting for Gmail',
     moving: 'Moving {{done, number}} of {{total, number}}',
+    checking: '{{count, number}} out · checking',
     inboxTotal: '{{count, number}} in inbox',
   },
   hint: {
@@ -104,6 +105,8 @@ export const swipe = {
       message_one: '1 email is still on its way out.',
       message_other: '{{count, number}} emails are still on their way out.',
       message_zero: 'Gmail is finishing up.',
+      checking:
+        'The mail is out of your inbox. Sweepcade is still checking who sent it.',
     },
     filterEmpty: {
       title: 'Stage clear',

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
+import { UncountedMailNote } from '../../components/game/UncountedMailNote';
 import { PixelText } from '../../components/ui/PixelText';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -39,6 +40,7 @@ export const BadgesScreen = (): ReactElement => {
           </PixelText>
         }
       />
+      <UncountedMailNote />
       <SectionList
         sections={buildBadgeSections(statuses, columnCount)}
         stickySectionHeadersEnabled={false}

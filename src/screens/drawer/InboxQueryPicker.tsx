@@ -7,6 +7,7 @@ import { Panel } from '../../components/ui/Panel';
 import { Touchable } from '../../components/ui/Touchable';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useIsSingleColumn } from '../../hooks/useIsNarrow';
 import { selectInboxQuery } from '../../store/selectors/deckSelectors';
 import { inboxQuerySelected } from '../../store/slices/inboxSlice';
 import type { IconName } from '../../theme/actionStyles';
@@ -31,6 +32,7 @@ export const InboxQueryPicker = ({
 }: InboxQueryPickerProps): ReactElement => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isSingleColumn = useIsSingleColumn();
   const activeQuery = useAppSelector(selectInboxQuery);
 
   const renderOption = (query: InboxQuery): ReactElement => {
@@ -42,7 +44,7 @@ export const InboxQueryPicker = ({
         accessibilityRole="radio"
         aria-checked={isActive}
         accessibilityLabel={label}
-        style={styles.target}
+        style={[styles.target, isSingleColumn && styles.fullWidthTarget]}
         onPress={() => {
           dispatch(inboxQuerySelected(query));
           onSelect();
@@ -86,6 +88,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
   },
   target: { flexGrow: 1, flexBasis: '40%', paddingVertical: spacing.xs },
+  fullWidthTarget: { flexBasis: '100%' },
   option: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { UNDO_CARD_HEIGHT, UndoCard } from '../../components/cards/UndoCard';
 import { BodyText } from '../../components/ui/BodyText';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
-import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectShouldOfferEarlyArchive } from '../../store/selectors/actionSelectors';
 import { settingsChanged } from '../../store/slices/settingsSlice';
 import { colors } from '../../theme/tokens';
 
+/** Opens with a swipe, so it shows that swipe's undo card. */
 export const EarlyArchiveOffer = (): ReactElement => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   return (
     <ConfirmDialog
-      isOpen={useAppSelector(selectShouldOfferEarlyArchive)}
+      isOpen
       icon="fast-forward"
       color={colors.archive}
       title={t('queue.earlyArchive.title')}
@@ -22,6 +23,11 @@ export const EarlyArchiveOffer = (): ReactElement => {
       cancelLabel={t('queue.earlyArchive.decline')}
       onConfirm={() => dispatch(settingsChanged({ earlyArchive: 'on' }))}
       onCancel={() => dispatch(settingsChanged({ earlyArchive: 'off' }))}
+      footer={
+        <View style={styles.undoRow}>
+          <UndoCard />
+        </View>
+      }
     >
       <BodyText size={13} color={colors.textLowEmphasis}>
         {t('queue.earlyArchive.remembered')}
@@ -29,3 +35,7 @@ export const EarlyArchiveOffer = (): ReactElement => {
     </ConfirmDialog>
   );
 };
+
+const styles = StyleSheet.create({
+  undoRow: { height: UNDO_CARD_HEIGHT },
+});

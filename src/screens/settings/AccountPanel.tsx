@@ -42,23 +42,25 @@ export const AccountPanel = ({
         }
       />
       <View style={styles.footer}>
-        <BodyText size={13} color={colors.textLowEmphasis} style={styles.date}>
+        <BodyText size={13} color={colors.textLowEmphasis}>
           {t('accounts.addedOn', { date: formatFullDate(account.addedAt) })}
         </BodyText>
-        {account.status === 'reauth_needed' && (
+        <View style={styles.buttons}>
+          {account.status === 'reauth_needed' && (
+            <SmallButton
+              label={t('common.reconnect')}
+              accessibilityLabel={t('accounts.reconnectLabel', { email })}
+              color={colors.warning}
+              onPress={onReconnect}
+            />
+          )}
           <SmallButton
-            label={t('common.reconnect')}
-            accessibilityLabel={t('accounts.reconnectLabel', { email })}
-            color={colors.warning}
-            onPress={onReconnect}
+            label={t('accounts.removeButton')}
+            accessibilityLabel={t('accounts.removeLabel', { email })}
+            color={colors.delete}
+            onPress={() => setIsRemoving(true)}
           />
-        )}
-        <SmallButton
-          label={t('accounts.removeButton')}
-          accessibilityLabel={t('accounts.removeLabel', { email })}
-          color={colors.delete}
-          onPress={() => setIsRemoving(true)}
-        />
+        </View>
       </View>
       {isRemoving && (
         <EraseDialog
@@ -77,11 +79,13 @@ export const AccountPanel = ({
 const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
     paddingTop: spacing.xs,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  date: { flex: 1 },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BodyText } from '../../components/ui/BodyText';
 import { Chip } from '../../components/ui/Chip';
 import { ErrorText } from '../../components/ui/ErrorText';
-import { Panel } from '../../components/ui/Panel';
-import { SenderTile } from '../../components/ui/SenderTile';
+import { SenderPanel } from '../../components/ui/SenderPanel';
 import { SmallButton } from '../../components/ui/SmallButton';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -49,64 +48,61 @@ export const BlockedSenderRow = ({
     ? 'settings.blocked.remove'
     : 'settings.blocked.unblock';
   return (
-    <Panel style={styles.row}>
-      <SenderTile address={sender.filterCriteria.from} />
-      <View accessible style={styles.text}>
-        <BodyText isBold numberOfLines={1}>
-          {sender.senderName}
-        </BodyText>
-        <BodyText size={12} numberOfLines={1} color={colors.textLowEmphasis}>
-          {sender.filterCriteria.from}
-        </BodyText>
-        <BodyText size={12} color={colors.textMediumEmphasis}>
-          {[
-            formatFullDate(sender.blockedAt),
-            t(`history.unsubscribeResult.${sender.unsubscribeResult}`),
-            accountEmail,
-          ]
-            .filter(Boolean)
-            .join(' · ')}
-        </BodyText>
-        {(isStillSending || isFilterDeleted) && (
-          <View style={styles.chips}>
-            {isStillSending && (
-              <Chip
-                icon="email-alert-outline"
-                label={t('settings.blocked.stillSending')}
-                color={colors.warning}
-              />
-            )}
-            {isFilterDeleted && (
-              <Chip
-                label={t('settings.blocked.filterDeleted')}
-                color={colors.delete}
-              />
-            )}
-          </View>
-        )}
-        {unblock.failureReason && (
-          <ErrorText
-            message={t('settings.blocked.unblockFailed', {
-              reason: unblock.failureReason,
-            })}
-          />
-        )}
-      </View>
-      <SmallButton
-        label={t(buttonKey)}
-        accessibilityLabel={t(`${buttonKey}Label`, {
-          sender: sender.senderName,
-        })}
-        isDisabled={unblock.isRunning}
-        onPress={unblock.start}
-      />
-    </Panel>
+    <SenderPanel
+      address={sender.filterCriteria.from}
+      name={sender.senderName}
+      buttons={
+        <SmallButton
+          label={t(buttonKey)}
+          accessibilityLabel={t(`${buttonKey}Label`, {
+            sender: sender.senderName,
+          })}
+          isDisabled={unblock.isRunning}
+          onPress={unblock.start}
+        />
+      }
+    >
+      <BodyText size={12} numberOfLines={1} color={colors.textLowEmphasis}>
+        {sender.filterCriteria.from}
+      </BodyText>
+      <BodyText size={12} color={colors.textMediumEmphasis}>
+        {[
+          formatFullDate(sender.blockedAt),
+          t(`history.unsubscribeResult.${sender.unsubscribeResult}`),
+          accountEmail,
+        ]
+          .filter(Boolean)
+          .join(' · ')}
+      </BodyText>
+      {(isStillSending || isFilterDeleted) && (
+        <View style={styles.chips}>
+          {isStillSending && (
+            <Chip
+              icon="email-alert-outline"
+              label={t('settings.blocked.stillSending')}
+              color={colors.warning}
+            />
+          )}
+          {isFilterDeleted && (
+            <Chip
+              label={t('settings.blocked.filterDeleted')}
+              color={colors.delete}
+            />
+          )}
+        </View>
+      )}
+      {unblock.failureReason && (
+        <ErrorText
+          message={t('settings.blocked.unblockFailed', {
+            reason: unblock.failureReason,
+          })}
+        />
+      )}
+    </SenderPanel>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1 },
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',

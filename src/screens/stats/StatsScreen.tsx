@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { UncountedMailNote } from '../../components/game/UncountedMailNote';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { listRecentDailyTotals } from '../../game/dailyTotals';
@@ -21,6 +22,7 @@ export const StatsScreen = (): ReactElement => {
   return (
     <Screen>
       <ScreenHeader title={t('common.tabs.Stats')} />
+      <UncountedMailNote />
       <ScrollView contentContainerStyle={styles.content}>
         <LevelPanel points={points} />
         <TotalsGrid game={game} currentDate={currentDate} />

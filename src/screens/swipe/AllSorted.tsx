@@ -4,7 +4,10 @@ import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { SegmentedBar } from '../../components/ui/SegmentedBar';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectQueueProgress } from '../../store/selectors/actionSelectors';
+import {
+  selectIsQueueArchivedEarly,
+  selectQueueProgress,
+} from '../../store/selectors/actionSelectors';
 import { colors } from '../../theme/tokens';
 
 interface AllSortedProps {
@@ -15,14 +18,19 @@ interface AllSortedProps {
 export const AllSorted = ({ level }: AllSortedProps): ReactElement => {
   const { t } = useTranslation();
   const { processedCount, messageCount } = useAppSelector(selectQueueProgress);
+  const isArchivedEarly = useAppSelector(selectIsQueueArchivedEarly);
   return (
     <EmptyState
       level={level}
       title={t('swipe.empty.moving.title')}
       titleColor={colors.archive}
-      message={t('swipe.empty.moving.message', {
-        count: messageCount - processedCount,
-      })}
+      message={
+        isArchivedEarly
+          ? t('swipe.empty.moving.checking')
+          : t('swipe.empty.moving.message', {
+              count: messageCount - processedCount,
+            })
+      }
     >
       <SegmentedBar
         progress={messageCount > 0 ? processedCount / messageCount : 1}

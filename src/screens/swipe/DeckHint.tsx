@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BodyText, MaxFontScaleContext } from '../../components/ui/BodyText';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useMaxRowFontScale } from '../../hooks/useMaxRowFontScale';
 import { selectQueueProgress } from '../../store/selectors/actionSelectors';
 import { selectDeck } from '../../store/selectors/deckSelectors';
 import { selectDeckActivity } from '../../store/selectors/swipeSelectors';
-import { colors, COMPACT_FONT_SCALE } from '../../theme/tokens';
+import { colors } from '../../theme/tokens';
 import type { Card } from '../../types/deck';
 import { formatDuration } from '../../utils/formatDuration';
 
@@ -22,6 +23,7 @@ interface DeckHintProps {
 /** Also shows the inbox total while progress replaces it in the status row. */
 export const DeckHint = ({ topCard }: DeckHintProps): ReactElement => {
   const { t } = useTranslation();
+  const maxFontScale = useMaxRowFontScale();
   const activity = useAppSelector(selectDeckActivity);
   const { remainingMs } = useAppSelector(selectQueueProgress);
   const inboxTotal = useAppSelector(
@@ -32,7 +34,7 @@ export const DeckHint = ({ topCard }: DeckHintProps): ReactElement => {
       ? t('swipe.hint.keepOpen', { duration: formatDuration(remainingMs, t) })
       : topCard && getCardHint(topCard, t);
   return (
-    <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+    <MaxFontScaleContext value={maxFontScale}>
       {activity !== 'idle' && inboxTotal !== null && (
         <BodyText
           isBold

@@ -10,11 +10,11 @@ import Animated, {
 import { PixelText } from '../../components/ui/PixelText';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useUnexpiredAction } from '../../hooks/useUnexpiredAction';
-import { colors } from '../../theme/tokens';
+import { colors, radii, spacing } from '../../theme/tokens';
 import { formatPoints } from '../../utils/formatNumber';
 
 const FLOAT_DURATION_MS = 1100;
-const FLOAT_DISTANCE = 64;
+const FLOAT_DISTANCE = 76;
 
 interface FloatingPointsProps {
   points: number;
@@ -60,9 +60,12 @@ export const PointsToast = (): ReactElement | null => {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    top: 72,
+    top: 84,
     right: 112,
     zIndex: 2,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.chip,
+    backgroundColor: colors.surface,
     pointerEvents: 'none',
   },
 });

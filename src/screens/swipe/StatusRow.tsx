@@ -8,7 +8,9 @@ import { PixelText } from '../../components/ui/PixelText';
 import { Touchable } from '../../components/ui/Touchable';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useMaxRowFontScale } from '../../hooks/useMaxRowFontScale';
 import {
+  selectIsQueueArchivedEarly,
   selectQueueProgress,
   type Progress,
 } from '../../store/selectors/actionSelectors';
@@ -17,7 +19,7 @@ import {
   selectDeckActivity,
   type DeckActivity,
 } from '../../store/selectors/swipeSelectors';
-import { colors, COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
+import { colors, spacing } from '../../theme/tokens';
 import type { Deck } from '../../types/deck';
 
 const describeActivity = (
@@ -58,21 +60,26 @@ export const StatusRow = ({
 }: StatusRowProps): ReactElement | null => {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
+  const maxFontScale = useMaxRowFontScale();
   const deck = useAppSelector(selectDeck);
   const activity = useAppSelector(selectDeckActivity);
   const queue = useAppSelector(selectQueueProgress);
+  const isArchivedEarly = useAppSelector(selectIsQueueArchivedEarly);
   if (!deck) {
     return null;
   }
 
   const count =
     deck.mode === 'bulk' ? deck.bulkSenderCount : deck.soloMessageCount;
-  const status = describeActivity(activity, deck, queue, t);
   const isMoving = activity === 'moving';
+  const status =
+    isMoving && isArchivedEarly
+      ? t('swipe.status.checking', { count: queue.messageCount })
+      : describeActivity(activity, deck, queue, t);
   const mode = t(`common.mode.${deck.mode}`);
   const cardsLeft = t(`swipe.status.left.${deck.mode}`, { count });
   return (
-    <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+    <MaxFontScaleContext value={maxFontScale}>
       <Touchable
         accessibilityLabel={t('swipe.status.progressLabel', {
           status,

@@ -12,6 +12,7 @@ import { Screen } from '../../components/ui/Screen';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { selectShouldOfferEarlyArchive } from '../../store/selectors/actionSelectors';
 import { selectIsLevelUpVisible } from '../../store/selectors/gameSelectors';
 import {
   selectDeckMode,
@@ -38,6 +39,8 @@ export const SwipeScreen = (): ReactElement => {
   const mode = useAppSelector(selectDeckMode);
   const phase = useAppSelector(selectDeckPhase);
   const isLevelUpVisible = useAppSelector(selectIsLevelUpVisible);
+  const hasEarlyArchiveOffer = useAppSelector(selectShouldOfferEarlyArchive);
+  const isUndoCardInModal = isLevelUpVisible || hasEarlyArchiveOffer;
   const [isQueueOpen, setIsQueueOpen] = useState(false);
   const { cards, isDisabled, cardHandlers, sheetGroup, closeSheet } =
     useSwipeDeck();
@@ -45,49 +48,47 @@ export const SwipeScreen = (): ReactElement => {
 
   return (
     <View style={styles.fill}>
-      <View aria-hidden={isLevelUpVisible} style={styles.fill}>
-        <Screen hasStars hasGrid>
-          <AppBar />
-          <View style={[styles.content, isCompact && styles.compactContent]}>
-            <ProblemBanner fallback={<ScoreBar />} />
-            {phase !== 'inboxZero' && (
-              <StatusRow onOpenQueue={() => setIsQueueOpen(true)} />
-            )}
-            <CardDeck
-              cards={cards}
-              isDisabled={isDisabled}
-              placeholder={<DeckPlaceholder phase={phase} />}
-              {...cardHandlers}
-            />
-            <View style={[styles.undoRow, isCompact && styles.compactUndoRow]}>
-              {!isLevelUpVisible && (
-                <UndoCard
-                  fallback={
-                    <DeckHint topCard={isDisabled ? undefined : topCard} />
-                  }
-                />
-              )}
-            </View>
-            {phase === 'inboxZero' ? (
-              <Button
-                icon="radar"
-                label={t('swipe.rescan')}
-                onPress={() => dispatch(rescanInbox())}
-              />
-            ) : (
-              <SwipeButtons
-                getLabel={type => getSwipeLabel(mode, type, t)}
-                isDisabled={isDisabled || !topCard}
-                onPress={type => topCard && cardHandlers.onSwipe(topCard, type)}
+      <Screen hasStars hasGrid>
+        <AppBar />
+        <View style={[styles.content, isCompact && styles.compactContent]}>
+          <ProblemBanner fallback={<ScoreBar />} />
+          {phase !== 'inboxZero' && (
+            <StatusRow onOpenQueue={() => setIsQueueOpen(true)} />
+          )}
+          <CardDeck
+            cards={cards}
+            isDisabled={isDisabled}
+            placeholder={<DeckPlaceholder phase={phase} />}
+            {...cardHandlers}
+          />
+          <View style={[styles.undoRow, isCompact && styles.compactUndoRow]}>
+            {!isUndoCardInModal && (
+              <UndoCard
+                fallback={
+                  <DeckHint topCard={isDisabled ? undefined : topCard} />
+                }
               />
             )}
-            <PointsToast />
           </View>
-        </Screen>
-      </View>
+          {phase === 'inboxZero' ? (
+            <Button
+              icon="radar"
+              label={t('swipe.rescan')}
+              onPress={() => dispatch(rescanInbox())}
+            />
+          ) : (
+            <SwipeButtons
+              getLabel={type => getSwipeLabel(mode, type, t)}
+              isDisabled={isDisabled || !topCard}
+              onPress={type => topCard && cardHandlers.onSwipe(topCard, type)}
+            />
+          )}
+          <PointsToast />
+        </View>
+      </Screen>
       {sheetGroup && <SenderSheet group={sheetGroup} onClose={closeSheet} />}
       <QueueSheet isOpen={isQueueOpen} onClose={() => setIsQueueOpen(false)} />
-      <EarlyArchiveOffer />
+      {hasEarlyArchiveOffer && !isLevelUpVisible && <EarlyArchiveOffer />}
       <UnsubscribeFollowUp />
       <GameOverlays />
     </View>

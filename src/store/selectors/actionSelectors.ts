@@ -44,6 +44,9 @@ export interface Progress {
   remainingMs: number;
 }
 
+const isMovingMail = (action: Action): boolean =>
+  action.state === 'pending' && action.type !== 'keep';
+
 const calculateProgress = (
   actions: Action[],
   verifiedCountByActionId: Record<string, number>,
@@ -51,7 +54,7 @@ const calculateProgress = (
   let messageCount = 0;
   let remainingCount = 0;
   for (const action of actions) {
-    if (action.state === 'pending' && action.type !== 'keep') {
+    if (isMovingMail(action)) {
       messageCount += action.messageCount;
       remainingCount +=
         action.remainingCount - (verifiedCountByActionId[action.id] ?? 0);
@@ -87,3 +90,9 @@ export const selectShouldOfferEarlyArchive = (state: RootState): boolean =>
   state.settings.earlyArchive === 'unasked' &&
   state.unsubscribe.length === 0 &&
   selectQueueProgress(state).remainingMs > EARLY_ARCHIVE_OFFER_THRESHOLD_MS;
+
+/** True when all queued mail has left the inbox and only verification remains. */
+export const selectIsQueueArchivedEarly = (state: RootState): boolean => {
+  const actions = selectUnsettledActions(state).filter(isMovingMail);
+  return actions.length > 0 && actions.every(action => action.isArchivedEarly);
+};
