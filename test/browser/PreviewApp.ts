@@ -6,6 +6,8 @@ const SCREENSHOT_DIRECTORY = 'build/screenshots';
 const TRANSITION_DURATION_MS = 600;
 const DRAG_STEP_COUNT = 12;
 
+export const BOTH_SIZES = { hasSmallVariant: true };
+
 /** Drives the browser preview as a user does. */
 export class PreviewApp {
   constructor(private readonly page: Page) {}
@@ -107,11 +109,20 @@ export class PreviewApp {
     });
   }
 
-  /** Writes `<name>.png`, and with `hasSmallVariant` also `<name>.small.png`. */
+  /**
+   * Waits until `content` is visible, then writes `<name>.png`, and with
+   * `hasSmallVariant` also `<name>.small.png`.
+   */
   async capture(
     name: string,
+    content: Locator | string | RegExp,
     { hasSmallVariant = false, delayMs = TRANSITION_DURATION_MS } = {},
   ) {
+    const locator =
+      typeof content === 'string' || content instanceof RegExp
+        ? this.page.getByText(content)
+        : content;
+    await locator.filter({ visible: true }).first().waitFor();
     await this.writeScreenshot(name, delayMs);
     if (hasSmallVariant) {
       await this.page.setViewportSize(SMALL_PHONE_VIEWPORT);
@@ -121,6 +132,11 @@ export class PreviewApp {
   }
 
   private async writeScreenshot(name: string, delayMs: number) {
+    // `delayMs` starts at the next frame, which a busy machine draws late.
+    await this.page.evaluate(async () => {
+      await document.fonts.ready;
+      await new Promise(requestAnimationFrame);
+    });
     await this.page.waitForTimeout(delayMs);
     await this.page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${name}.png` });
   }

@@ -4,6 +4,7 @@ import { TEST_LOGINS } from '../../dev/mailboxes/testLogins';
 import { renderNewsletter } from '../../dev/mailboxes/unusual/renderNewsletter';
 import { UNUSUAL_HEADERS } from '../../dev/mailboxes/unusual/unusualHeaders';
 import { test as previewTest } from '../browser/fixtures';
+import { BOTH_SIZES } from '../browser/PreviewApp';
 
 const EMAIL = 'reader@example.com';
 
@@ -34,74 +35,67 @@ test('newsletter', async ({ app, page, showCard }) => {
   await app.pressButton('Read');
   const link = getBody(page).getByRole('link', { name: 'Find a walk' });
   await link.waitFor();
-  await app.capture('detail-newsletter', { hasSmallVariant: true });
+  await app.capture('detail-newsletter', 'Images are off', BOTH_SIZES);
 
   await page.getByText('To me').click();
-  await app.capture('detail-headers', { hasSmallVariant: true });
+  await app.capture('detail-headers', 'Reply to', BOTH_SIZES);
   await page.getByText('To me').click();
 
   await link.click();
-  await app.capture('detail-link', { hasSmallVariant: true });
+  await app.capture('detail-link', 'Open this link?', BOTH_SIZES);
   await app.pressButton('Cancel');
 
   await app.startDrag(page.getByText('Swipe this bar'), { x: -150 });
-  await app.capture('detail-drag');
+  await app.capture('detail-drag', 'Images are off');
 });
 
 test('plain text with long headers', async ({ app, page, showCard }) => {
   await showCard(UNUSUAL_HEADERS[0]!);
   await app.pressButton('Read');
   await getBody(page).getByText('Dear customer').waitFor();
-  await app.capture('detail-plain-text', { hasSmallVariant: true });
+  await app.capture('detail-plain-text', 'Swipe this bar', BOTH_SIZES);
 });
 
 test('sender', async ({ app, page }) => {
   await app.signIn(TEST_LOGINS.small);
   await app.getTopCard().click();
-  await page.getByTitle('Email body').waitFor();
-  await app.capture('detail-sender', { hasSmallVariant: true });
+  await app.capture('detail-sender', page.getByTitle('Email body'), BOTH_SIZES);
 
   await page.getByRole('checkbox', { name: 'Only this email' }).click();
   await app.pressButton('Archive');
-  await page.getByTitle('Email body').waitFor();
-  await app.capture('detail-only-this-email');
+  await app.capture('detail-only-this-email', page.getByTitle('Email body'));
 });
 
-test('empty body', async ({ app, page, showCard }) => {
+test('empty body', async ({ app, showCard }) => {
   await showCard({ ...NEWSLETTER, html: undefined, text: '' });
   await app.pressButton('Read');
-  await page.getByText('Nothing inside').waitFor();
-  await app.capture('detail-empty');
+  await app.capture('detail-empty', 'Nothing inside');
 });
 
-test('body past the limit', async ({ app, page, showCard }) => {
+test('body past the limit', async ({ app, showCard }) => {
   await showCard({ ...NEWSLETTER, html: renderNewsletter(2500) });
   await app.pressButton('Read');
-  await page.getByText('Too big to show').waitFor();
-  await app.capture('detail-too-large', { hasSmallVariant: true });
+  await app.capture('detail-too-large', 'Too big to show', BOTH_SIZES);
 });
 
 test('loading, offline and error', async ({ app, google, page, showCard }) => {
   await showCard(NEWSLETTER);
   await google.addFault({ kind: 'latency', delayMs: 14_000 });
   await app.pressButton('Read');
-  await app.capture('detail-loading');
+  await app.capture('detail-loading', page.getByLabel('Loading the email'));
 
   await app.setOnline(false);
-  await page.getByText('This email will open').waitFor();
-  await app.capture('detail-offline', { hasSmallVariant: true });
+  await app.capture('detail-offline', 'This email will open', BOTH_SIZES);
 
   await google.clearFaults();
   await google.addFault({ kind: 'connectionDropped', method: 'messages.get' });
   await app.setOnline(true);
-  await page.getByText('Can’t open it').waitFor();
-  await app.capture('detail-error');
+  await app.capture('detail-error', 'Can’t open it');
 });
 
 test('message gone', async ({ app, page, showCard }) => {
   await showCard(NEWSLETTER);
   await page.route(/format=full/, route => route.fulfill({ status: 404 }));
   await app.pressButton('Read');
-  await page.getByText('Already gone').waitFor();
-  await app.capture('detail-gone');
+  await app.capture('detail-gone', 'Already gone');
 });

@@ -3,6 +3,7 @@ import { TEST_LOGINS } from '../../dev/mailboxes/testLogins';
 import { addCalendarDays, formatLocalDate } from '../../src/game/calendar';
 import { INITIAL_GAME_STATE, type GameState } from '../../src/game/gameState';
 import { test } from '../browser/fixtures';
+import { BOTH_SIZES } from '../browser/PreviewApp';
 import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from '../browser/settings';
 
 const STATE_KEY = 'storage/persist:root';
@@ -31,7 +32,7 @@ for (const [name, points] of [
       totals: { ...INITIAL_GAME_STATE.totals, points },
     });
     await app.pressButton(/^Archive all/);
-    await app.capture(name, { hasSmallVariant: true, delayMs: 1300 });
+    await app.capture(name, 'Level up!', { ...BOTH_SIZES, delayMs: 1300 });
   });
 }
 
@@ -44,8 +45,7 @@ for (const [name, viewport] of [
     await page.setViewportSize(viewport);
     await app.signIn(TEST_LOGINS.small);
     await app.pressButton(/^Archive all/);
-    await page.getByText('badges earned').waitFor();
-    await app.capture(name);
+    await app.capture(name, 'badges earned');
   });
 }
 
@@ -62,11 +62,10 @@ test('shield banner', async ({ app, page }) => {
     },
   });
   await app.pressButton(/^Keep all/);
-  await app.capture('swipe-shield-banner');
+  await app.capture('swipe-shield-banner', 'Shield used');
 });
 
 test('six-digit score', async ({ app }) => {
   await app.signIn(TEST_LOGINS.small, { player: 'veteran' });
-  await app.getTopCard().waitFor();
-  await app.capture('swipe-top-level', { hasSmallVariant: true });
+  await app.capture('swipe-top-level', app.getTopCard(), BOTH_SIZES);
 });

@@ -1,10 +1,11 @@
 import { TEST_LOGINS } from '../../dev/mailboxes/testLogins';
 import { test } from '../browser/fixtures';
+import { BOTH_SIZES } from '../browser/PreviewApp';
 
 test('empty history', async ({ app }) => {
   await app.signIn(TEST_LOGINS.small);
   await app.openTab('History');
-  await app.capture('history-empty', { hasSmallVariant: true });
+  await app.capture('history-empty', 'Insert coin', BOTH_SIZES);
 });
 
 test('history rows and filters', async ({ app, page, google }) => {
@@ -34,29 +35,46 @@ test('history rows and filters', async ({ app, page, google }) => {
   await page.getByText(/· Failed$/).waitFor();
   await app.pressButton('Undo Pixel Weekly');
   await app.pressButton('Dismiss');
-  await app.capture('history', { hasSmallVariant: true });
+  await app.capture('history', 'Undone', BOTH_SIZES);
 
   await app.pressButton(/^Filter by type/);
-  await app.capture('history-type-filter');
+  await app.capture('history-type-filter', 'Filter by type');
 
   await app.pressButton('Keep');
   await app.pressButton('Search by sender');
   await page.getByLabel('Sender name or address').fill('bakery');
-  await app.capture('history-no-match', { hasSmallVariant: true });
+  await app.capture('history-no-match', 'No match', BOTH_SIZES);
 });
 
 test('a long queue', async ({ app }) => {
   await app.signIn(TEST_LOGINS.huge);
   await app.pressButton('Delete all');
-  await app.capture('queue-early-archive-offer', { hasSmallVariant: true });
+  await app.capture(
+    'queue-early-archive-offer',
+    'That’s a lot of mail',
+    BOTH_SIZES,
+  );
 
   await app.pressButton('Check each email first');
   await app.pressButton('Archive all');
   await app.pressButton('Keep going');
   await app.openTab('History');
-  await app.capture('history-pending');
+  await app.capture('history-pending', /· Pending$/);
 
   await app.openTab('Swipe');
   await app.pressButton(/^Progress/);
-  await app.capture('queue-sheet', { hasSmallVariant: true });
+  await app.capture('queue-sheet', 'Still moving', BOTH_SIZES);
+});
+
+test('early archive', async ({ app }) => {
+  await app.signIn(TEST_LOGINS.huge);
+  await app.pressButton('Archive all');
+  await app.pressButton('Clear my inbox now');
+  await app.capture('swipe-archived-early', 'out · checking', BOTH_SIZES);
+
+  await app.openTab('History');
+  await app.capture('history-archived-early', 'Already out of your inbox');
+
+  await app.openTab('Stats');
+  await app.capture('stats-pending', 'aren’t counted yet');
 });

@@ -1,24 +1,25 @@
 import { TEST_LOGINS } from '../../dev/mailboxes/testLogins';
 import { test } from '../browser/fixtures';
+import { BOTH_SIZES } from '../browser/PreviewApp';
 
 test('settings', async ({ app, page }) => {
   await app.signIn(TEST_LOGINS.small);
   await app.openTab('Settings');
-  await app.capture('settings', { hasSmallVariant: true });
+  await app.capture('settings', 'Daily reminder', BOTH_SIZES);
 
   await page.getByRole('switch', { name: 'Daily reminder' }).click();
-  await app.capture('settings-reminder');
+  await app.capture('settings-reminder', 'Reminder time');
 
   await app.pressButton('Reset game data');
-  await app.capture('settings-reset', { hasSmallVariant: true });
+  await app.capture('settings-reset', 'Reset game data?', BOTH_SIZES);
 
   await app.pressButton('Cancel');
   await app.pressButton('Blocked senders');
-  await app.capture('blocked-senders-empty');
+  await app.capture('blocked-senders-empty', 'Nobody blocked');
 
   await app.pressButton('Back');
   await app.pressButton('How to revoke access');
-  await app.capture('settings-revoke', { hasSmallVariant: true });
+  await app.capture('settings-revoke', 'In your Google Account', BOTH_SIZES);
 });
 
 test('accounts', async ({ app, page, google }) => {
@@ -29,18 +30,26 @@ test('accounts', async ({ app, page, google }) => {
   await google.revokeGrant(TEST_LOGINS.empty);
   await page.reload();
   await app.pressButton('Switch account');
-  await app.capture('accounts-sheet');
+  await app.capture('accounts-sheet', 'Manage accounts');
 
   await app.pressButton(`Switch to ${TEST_LOGINS.small}`);
   await app.getTopCard().waitFor();
   await app.pressButton('Open menu');
-  await app.capture('drawer', { hasSmallVariant: true });
+  await app.capture(
+    'drawer',
+    page.getByRole('radio', { name: 'BULK' }),
+    BOTH_SIZES,
+  );
 
   await app.pressButton('Remove account');
-  await app.capture('accounts', { hasSmallVariant: true });
+  await app.capture('accounts', /^Added /, BOTH_SIZES);
 
   await app.pressButton(`Remove ${TEST_LOGINS.small}`);
-  await app.capture('accounts-remove', { hasSmallVariant: true });
+  await app.capture(
+    'accounts-remove',
+    page.getByRole('alertdialog'),
+    BOTH_SIZES,
+  );
 });
 
 test('unsubscribe methods and blocked senders', async ({
@@ -67,11 +76,10 @@ test('unsubscribe methods and blocked senders', async ({
   await app.signIn(TEST_LOGINS.small);
   await app.pressButton('More choices for this sender');
   await app.pressButton('Aggressive Unsubscribe');
-  await page.getByRole('alertdialog').waitFor();
-  await app.capture('unsubscribe-offer');
+  await app.capture('unsubscribe-offer', page.getByRole('alertdialog'));
 
   await app.pressButton('Open their page');
-  await app.capture('unsubscribe-page', { hasSmallVariant: true });
+  await app.capture('unsubscribe-page', 'Finish on this page', BOTH_SIZES);
 
   await app.pressButton('Done');
   await app.pressButton('More choices for this sender');
@@ -80,5 +88,18 @@ test('unsubscribe methods and blocked senders', async ({
   await page.getByText('Unsubscribed · 3 archived').waitFor();
   await app.openTab('Settings');
   await app.pressButton('Blocked senders');
-  await app.capture('blocked-senders', { hasSmallVariant: true });
+  await app.capture('blocked-senders', 'Unblock', BOTH_SIZES);
+});
+
+test('denied reminder', async ({ app, context, page }) => {
+  await context.clearPermissions();
+  await context.grantPermissions([]);
+  await app.signIn(TEST_LOGINS.small);
+  await app.openTab('Settings');
+  await page.getByRole('switch', { name: 'Daily reminder' }).click();
+  await app.capture(
+    'settings-reminder-denied',
+    'Notifications are off',
+    BOTH_SIZES,
+  );
 });
