@@ -1,6 +1,6 @@
 import { formatLocalDate } from '../../src/game/calendar';
 import { calculatePoints } from '../../src/game/points';
-import type { Action, ActionType, Destination } from '../../src/types/action';
+import type { Action } from '../../src/types/action';
 import {
   DEFAULT_DESTINATIONS,
   INITIAL_ACTION_RESULTS,

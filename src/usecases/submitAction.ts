@@ -5,7 +5,7 @@ import { selectRecentActions } from '../store/selectors/actionSelectors';
 import { selectOpenSessionId } from '../store/selectors/gameSelectors';
 import { selectConnectionProblem } from '../store/selectors/statusSelectors';
 import { noticePosted } from '../store/slices/noticesSlice';
-import type { Action, ActionType, Destination } from '../types/action';
+import type { Action, ActionType } from '../types/action';
 import type { Card } from '../types/deck';
 import {
   DEFAULT_DESTINATIONS,
