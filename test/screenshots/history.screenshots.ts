@@ -2,6 +2,28 @@ import { TEST_LOGINS } from '../../dev/mailboxes/testLogins';
 import { test } from '../browser/fixtures';
 import { BOTH_SIZES } from '../browser/PreviewApp';
 
+/** Any first card is large enough to open the early archive offer. */
+const LARGE_SENDERS_ACCOUNT = {
+  email: 'backlog@example.com',
+  messages: [
+    {
+      from: 'MegaMart Deals <deals@megamart.example>',
+      subject: 'Your weekend picks are here',
+      count: 1240,
+    },
+    {
+      from: 'Job Alerts <alerts@jobs.example>',
+      subject: 'New jobs near you',
+      count: 860,
+    },
+    {
+      from: 'FitClub <hello@fitclub.example>',
+      subject: 'Your week in workouts',
+      count: 415,
+    },
+  ],
+};
+
 test('empty history', async ({ app }) => {
   await app.signIn(TEST_LOGINS.small);
   await app.openTab('History');
@@ -46,8 +68,9 @@ test('history rows and filters', async ({ app, page, google }) => {
   await app.capture('history-no-match', 'No match', BOTH_SIZES);
 });
 
-test('a long queue', async ({ app }) => {
-  await app.signIn(TEST_LOGINS.huge);
+test('a long queue', async ({ app, google }) => {
+  await google.addAccount(LARGE_SENDERS_ACCOUNT);
+  await app.signIn(LARGE_SENDERS_ACCOUNT.email);
   await app.pressButton('Delete all');
   await app.capture(
     'queue-early-archive-offer',
@@ -66,8 +89,9 @@ test('a long queue', async ({ app }) => {
   await app.capture('queue-sheet', 'Still moving', BOTH_SIZES);
 });
 
-test('early archive', async ({ app }) => {
-  await app.signIn(TEST_LOGINS.huge);
+test('early archive', async ({ app, google }) => {
+  await google.addAccount(LARGE_SENDERS_ACCOUNT);
+  await app.signIn(LARGE_SENDERS_ACCOUNT.email);
   await app.pressButton('Archive all');
   await app.pressButton('Clear my inbox now');
   await app.capture('swipe-archived-early', 'out · checking', BOTH_SIZES);

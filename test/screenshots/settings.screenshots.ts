@@ -30,7 +30,10 @@ test('accounts', async ({ app, page, google }) => {
   await google.revokeGrant(TEST_LOGINS.empty);
   await page.reload();
   await app.pressButton('Switch account');
-  await app.capture('accounts-sheet', 'Manage accounts');
+  await app.capture(
+    'accounts-sheet',
+    page.getByRole('button', { name: 'Add account' }),
+  );
 
   await app.pressButton(`Switch to ${TEST_LOGINS.small}`);
   await app.getTopCard().waitFor();

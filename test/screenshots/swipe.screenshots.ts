@@ -73,7 +73,8 @@ for (const [mode, buttonName] of [
       await app.capture(
         `swipe-unusual-${mode.toLowerCase()}-${cardNumber}`,
         app.getTopCard(),
-        BOTH_SIZES,
+        // Outlasts the floating points, which overlap the score.
+        { ...BOTH_SIZES, delayMs: 1200 },
       );
       await app.pressButton(buttonName);
     }

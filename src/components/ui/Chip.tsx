@@ -12,6 +12,7 @@ interface ChipProps {
   icon?: IconName;
   trailingIcon?: IconName;
   color?: string;
+  maxLineCount?: number;
 }
 
 export const Chip = ({
@@ -19,6 +20,7 @@ export const Chip = ({
   icon,
   trailingIcon,
   color = colors.textMediumEmphasis,
+  maxLineCount = 1,
 }: ChipProps): ReactElement => {
   const filterColor = useColorFilter();
   const backgroundColor = applyOpacity(filterColor(color), 0.13);
@@ -29,7 +31,7 @@ export const Chip = ({
         isBold
         size={12}
         color={color}
-        numberOfLines={1}
+        numberOfLines={maxLineCount}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.label}
       >
@@ -48,6 +50,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
     borderRadius: radii.chip,
   },
   label: { flexShrink: 1 },

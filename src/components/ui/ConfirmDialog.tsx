@@ -66,6 +66,7 @@ export const ConfirmDialog = ({
         <Panel role="alertdialog" borderColor={color} style={styles.dialog}>
           <ScrollView
             alwaysBounceVertical={false}
+            persistentScrollbar
             contentContainerStyle={styles.content}
           >
             <View style={styles.header}>

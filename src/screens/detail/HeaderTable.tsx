@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BodyText } from '../../components/ui/BodyText';
 import { Panel } from '../../components/ui/Panel';
+import { useIsSingleColumn } from '../../hooks/useIsNarrow';
 import { parseAddressList, type Mailbox } from '../../mail/parseAddressList';
 import { colors, spacing } from '../../theme/tokens';
 import type { MessageHeaders } from '../../types/messageContent';
@@ -21,6 +22,7 @@ const formatAddressList = (headerValue: string): string =>
 
 export const HeaderTable = ({ headers }: HeaderTableProps): ReactElement => {
   const { t } = useTranslation();
+  const hasTwoColumns = !useIsSingleColumn();
   const sender = { name: headers.fromName, address: headers.fromAddress };
   const dateTime = t('detail.headers.dateTime', {
     date: formatFullDate(headers.date),
@@ -40,15 +42,19 @@ export const HeaderTable = ({ headers }: HeaderTableProps): ReactElement => {
       {rows
         .filter(([, value]) => value !== '')
         .map(([field, value]) => (
-          <View key={field} accessible style={styles.row}>
+          <View key={field} accessible style={hasTwoColumns && styles.row}>
             <BodyText
               size={13}
               color={colors.textLowEmphasis}
-              style={styles.label}
+              style={hasTwoColumns && styles.label}
             >
               {t(`detail.headers.${field}`)}
             </BodyText>
-            <BodyText selectable size={13} style={styles.value}>
+            <BodyText
+              selectable
+              size={13}
+              style={hasTwoColumns && styles.value}
+            >
               {value}
             </BodyText>
           </View>

@@ -87,6 +87,7 @@ export const BlockedSenderRow = ({
             <Chip
               label={t('settings.blocked.filterDeleted')}
               color={colors.delete}
+              maxLineCount={2}
             />
           )}
         </View>
