@@ -62,6 +62,20 @@ describe('early archive', () => {
     },
   );
 
+  it('is reported only after Gmail has confirmed it', async () => {
+    const app = await startScannedRuntime({
+      messages,
+      settings: { earlyArchive: 'on' },
+    });
+    app.google.faults.add({
+      kind: 'connectionDropped',
+      method: 'messages.batchModify',
+    });
+    await startAction(app, 'archive');
+    await app.advanceBy(1000);
+    expect(getLastAction(app).isArchivedEarly).toBe(false);
+  });
+
   it('is reversed by undo', async () => {
     const app = await archiveEarly();
     await completeUndo(app);

@@ -41,18 +41,16 @@ const moveVerifiedMessages = async (
 };
 
 const archiveEarly = async (
-  { action, ledger, mailApi, cache, store }: ActionContext,
+  { ledger, mailApi, cache }: ActionContext,
   ids: string[],
 ): Promise<void> => {
   await ledger.setStatus(ids, 'archivedEarly');
-  updateAction(store, action.id, { isArchivedEarly: true });
-  await store.saveState();
   await archiveMessages(mailApi, ids);
   cache.markRemoved(ids);
 };
 
 const moveSenderMessages = async (context: ActionContext): Promise<void> => {
-  const { ledger, cache, store } = context;
+  const { action, ledger, cache, store } = context;
   const { settings, status } = store.getState();
   const isEarlyArchiveOn = settings.earlyArchive === 'on';
   const eligibleIds = await (isEarlyArchiveOn
@@ -67,6 +65,10 @@ const moveSenderMessages = async (context: ActionContext): Promise<void> => {
   const cachedIds = new Set(inboxIds.filter(id => cache.getSummary(id)));
   if (isEarlyArchiveOn && inboxIds.length > cachedIds.size) {
     await archiveEarly(context, inboxIds);
+  }
+  if (ledger.getIds('archivedEarly').length > 0) {
+    updateAction(store, action.id, { isArchivedEarly: true });
+    await store.saveState();
   }
 
   // Cached ids go first, while the list that confirmed their labels is fresh.

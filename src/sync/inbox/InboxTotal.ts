@@ -18,7 +18,7 @@ export class InboxTotal {
     const { signal } = this.controller;
     // No card depends on the count, so a failure leaves the last value in use.
     const count = await this.gateway
-      .createClient({ getPriority: () => 'promoted', signal })
+      .createClient({ getPriority: () => 'interactive', signal })
       .getInboxTotal()
       .catch(() => null);
     if (count !== null && !signal.aborted) {
