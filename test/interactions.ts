@@ -6,13 +6,15 @@ const TRANSITION_DURATION_MS = 500;
 
 export const finishTransition = () => advanceFakeTime(TRANSITION_DURATION_MS);
 
-export const press = async (element: Parameters<typeof fireEvent.press>[0]) => {
+export const pressElement = async (
+  element: Parameters<typeof fireEvent.press>[0],
+) => {
   fireEvent.press(element);
   await finishTransition();
 };
 
 export const pressButton = (name: string | RegExp) =>
-  press(screen.getByRole('button', { name }));
+  pressElement(screen.getByRole('button', { name }));
 
 export const openTab = (name: string | RegExp) =>
-  press(screen.getByRole('tab', { name }));
+  pressElement(screen.getByRole('tab', { name }));

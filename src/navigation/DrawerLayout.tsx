@@ -8,8 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ModalLayer } from '../components/ui/ModalLayer';
 import { useBackHandler } from '../hooks/useBackHandler';
 import { OpenDrawerContext } from '../hooks/useOpenDrawer';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import { DrawerContent } from '../screens/drawer/DrawerContent';
 import { BORDER_WIDTH, colors, MIN_TOUCH_SIZE, spacing } from '../theme/tokens';
 
@@ -36,33 +38,44 @@ export const DrawerLayout = ({
   const [isOpen, setIsOpen] = useState(false);
   const openDrawer = useCallback(() => setIsOpen(true), []);
   const closeDrawer = useCallback(() => setIsOpen(false), []);
+  // `Drawer` ignores Reduce Motion, so a modal layer then takes its place.
+  const canSlide = !useReducedMotion();
   useBackHandler(isOpen, closeDrawer);
+
+  const content = (
+    <View
+      aria-hidden={!isOpen}
+      onAccessibilityEscape={closeDrawer}
+      style={[
+        styles.content,
+        { paddingTop: insets.top, paddingBottom: insets.bottom },
+      ]}
+    >
+      <DrawerContent onClose={closeDrawer} />
+    </View>
+  );
 
   return (
     <Drawer
-      open={isOpen}
+      open={isOpen && canSlide}
       onOpen={openDrawer}
-      onClose={closeDrawer}
+      onClose={() => canSlide && closeDrawer()}
       drawerType="front"
-      swipeEnabled={isEdgeSwipeEnabled}
+      swipeEnabled={isEdgeSwipeEnabled && canSlide}
       swipeEdgeWidth={EDGE_SWIPE_WIDTH}
       drawerStyle={[styles.drawer, { width }]}
       overlayStyle={styles.overlay}
       overlayAccessibilityLabel={t('swipe.closeMenu')}
-      renderDrawerContent={() => (
-        <View
-          aria-hidden={!isOpen}
-          onAccessibilityEscape={closeDrawer}
-          style={[
-            styles.content,
-            { paddingTop: insets.top, paddingBottom: insets.bottom },
-          ]}
-        >
-          <DrawerContent onClose={closeDrawer} />
-        </View>
-      )}
+      renderDrawerContent={() => canSlide && content}
     >
       <OpenDrawerContext value={openDrawer}>{children}</OpenDrawerContext>
+      {isOpen && !canSlide && (
+        <ModalLayer onClose={closeDrawer}>
+          <View style={[styles.drawer, styles.content, { width }]}>
+            {content}
+          </View>
+        </ModalLayer>
+      )}
     </Drawer>
   );
 };

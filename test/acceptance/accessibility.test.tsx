@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
-import { openTab, pressButton } from '../interactions';
+import { openTab, pressButton, pressElement } from '../interactions';
 import { buildShopMail, waitForIdleQueue } from '../queueHelpers';
 import { renderApp } from '../renderApp';
 import { getTopCard, performScreenReaderAction } from './gestures';
@@ -54,12 +54,29 @@ describe('with a screen reader', () => {
   });
 });
 
-test('with Reduce Motion, a card fades out without moving', async () => {
+const renderWithReducedMotion = async () => {
   const app = await renderApp({ messages });
   const [, notifyChange] = (
     AccessibilityInfo.addEventListener as jest.Mock
   ).mock.calls.find(([eventName]) => eventName === 'reduceMotionChanged');
   await app.applyChange(() => notifyChange(true));
+  return app;
+};
+
+test('with Reduce Motion, the drawer opens in place and changes the mode', async () => {
+  await renderWithReducedMotion();
+
+  await pressButton('Open menu');
+  await pressElement(screen.getByRole('radio', { name: 'SOLO' }));
+
+  expect(
+    screen.getByText('No emails in SOLO — switched to BULK'),
+  ).toBeVisible();
+  expect(screen.queryByRole('radio', { name: 'SOLO' })).toBeNull();
+});
+
+test('with Reduce Motion, a card fades out without moving', async () => {
+  const app = await renderWithReducedMotion();
   let animatedView = getTopCard();
   while (!animatedView.props.jestAnimatedStyle?.value.transform) {
     animatedView = animatedView.parent!;

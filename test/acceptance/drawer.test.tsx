@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { press, pressButton } from '../interactions';
+import { pressElement, pressButton } from '../interactions';
 import { buildShopMail, waitForIdleQueue } from '../queueHelpers';
 import { renderApp } from '../renderApp';
 import { getTopCard, swipeCard } from './gestures';
 
 const chooseInDrawer = async name => {
   await pressButton('Open menu');
-  await press(screen.getByRole('radio', { name }));
+  await pressElement(screen.getByRole('radio', { name }));
 };
 
 const RECEIPT = { from: 'Bakery <till@bakery.example>', subject: 'Receipt' };
@@ -38,10 +38,10 @@ describe('Show every email in SOLO', () => {
   const archiveOneOfTwelve = async () => {
     const app = await renderApp({ messages: [buildShopMail(12)] });
     await pressButton('Open menu');
-    await press(
+    await pressElement(
       screen.getByRole('switch', { name: 'Show every email in SOLO' }),
     );
-    await press(screen.getByRole('radio', { name: 'SOLO' }));
+    await pressElement(screen.getByRole('radio', { name: 'SOLO' }));
     await app.restart();
     await swipeCard('left');
     return app;

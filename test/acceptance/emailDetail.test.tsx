@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { MessageSpec } from '../../dev/fakeGoogle/mailbox/types';
-import { press, pressButton } from '../interactions';
+import { pressElement, pressButton } from '../interactions';
 import { renderApp } from '../renderApp';
 import { getTopCard, queryTopCard, tapCard } from './gestures';
 
@@ -61,7 +61,7 @@ describe('content', () => {
   test('the expanded headers list the other recipients', async () => {
     await openMessage({ headers: { CC: '"Travel, Desk" <desk@example.com>' } });
 
-    await press(screen.getByRole('button', { expanded: false }));
+    await pressElement(screen.getByRole('button', { expanded: false }));
 
     expect(
       screen.getByText('Travel, Desk <desk@example.com>'),

@@ -3,7 +3,7 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-import { finishTransition, press, pressButton } from '../interactions';
+import { finishTransition, pressElement, pressButton } from '../interactions';
 import { renderApp } from '../renderApp';
 import { getTopCard, tapCard } from './gestures';
 
@@ -33,7 +33,7 @@ const dragCueBar = async ({ translationX = 0, translationY = 0 }) => {
 };
 
 const toggleOnlyThisEmail = () =>
-  press(screen.getByRole('checkbox', { name: 'Only this email' }));
+  pressElement(screen.getByRole('checkbox', { name: 'Only this email' }));
 
 const getSubject = () => screen.getByRole('header', { name: /^Issue/ });
 

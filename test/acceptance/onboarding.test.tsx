@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openTab, press, pressButton } from '../interactions';
+import { openTab, pressElement, pressButton } from '../interactions';
 import { renderApp } from '../renderApp';
 import { getTopCard } from './gestures';
 
@@ -60,7 +60,7 @@ describe.each(['Anonymous usage counts', 'Crash reports'])('%s', name => {
   test('is on in Settings after it was turned on in onboarding', async () => {
     await renderFreshInstall();
 
-    await press(screen.getByRole('switch', { name }));
+    await pressElement(screen.getByRole('switch', { name }));
     await connectGmail();
     await openTab('Settings');
 

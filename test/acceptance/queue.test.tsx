@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openTab, press, pressButton } from '../interactions';
+import { openTab, pressElement, pressButton } from '../interactions';
 import { buildShopMail } from '../queueHelpers';
 import { renderApp } from '../renderApp';
 import { getTopCard, swipeCard } from './gestures';
@@ -64,7 +64,9 @@ describe('the early archive offer', () => {
     const app = await swipeLargeCard();
     await pressButton('Check each email first');
     await openTab('Settings');
-    await press(screen.getByRole('switch', { name: 'Clear my inbox now' }));
+    await pressElement(
+      screen.getByRole('switch', { name: 'Clear my inbox now' }),
+    );
     expect(app.mailbox.getInboxIds()).toEqual([]);
   });
 });

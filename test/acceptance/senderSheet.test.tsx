@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { MessageSpec } from '../../dev/fakeGoogle/mailbox/types';
-import { press, pressButton } from '../interactions';
+import { pressElement, pressButton } from '../interactions';
 import { renderApp, type RenderedApp } from '../renderApp';
 import { getTopCard, openSenderSheet, queryTopCard } from './gestures';
 
@@ -150,7 +150,7 @@ describe('with a filter active', () => {
       ],
     });
     await pressButton('Open menu');
-    await press(screen.getByRole('radio', { name: 'Unread' }));
+    await pressElement(screen.getByRole('radio', { name: 'Unread' }));
     return app;
   };
 

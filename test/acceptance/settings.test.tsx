@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openTab, press, pressButton } from '../interactions';
+import { openTab, pressElement, pressButton } from '../interactions';
 import { buildShopMail } from '../queueHelpers';
 import { renderApp } from '../renderApp';
 import { getTopCard, swipeCard } from './gestures';
@@ -35,7 +35,7 @@ test('Settings shows the version', async () => {
 
 test('a swipe plays no haptics when they are off', async () => {
   const app = await openSettings();
-  await press(getSwitch('Haptics'));
+  await pressElement(getSwitch('Haptics'));
   app.haptics.effects.length = 0;
   await openTab('Swipe');
   await swipeCard('left');
@@ -94,21 +94,21 @@ describe('Reset game data', () => {
 describe('the daily reminder', () => {
   const enableReminder = async (options = {}) => {
     const app = await openSettings(options);
-    await press(getSwitch('Daily reminder'));
+    await pressElement(getSwitch('Daily reminder'));
     return app;
   };
 
   test('asks for permission only when it is switched on', async () => {
     const app = await openSettings();
     expect(app.reminders.permissionRequestCount).toBe(0);
-    await press(getSwitch('Daily reminder'));
+    await pressElement(getSwitch('Daily reminder'));
     expect(app.reminders.permissionRequestCount).toBe(1);
   });
 
   test('stays off with a hint when permission is denied', async () => {
     const app = await openSettings();
     app.reminders.isPermissionGranted = false;
-    await press(getSwitch('Daily reminder'));
+    await pressElement(getSwitch('Daily reminder'));
     expect(getSwitch('Daily reminder')).not.toBeChecked();
     expect(screen.getByText('Notifications are off')).toBeVisible();
   });
@@ -150,7 +150,7 @@ describe('the daily reminder', () => {
 
   test('is cancelled when it is switched off', async () => {
     const app = await enableReminder();
-    await press(getSwitch('Daily reminder'));
+    await pressElement(getSwitch('Daily reminder'));
     expect(getReminderTimes(app)).toEqual([]);
   });
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { press, pressButton } from '../interactions';
+import { pressElement, pressButton } from '../interactions';
 import { renderApp } from '../renderApp';
 import { swipeCard } from './gestures';
 
@@ -44,7 +44,7 @@ describe('a bulk delete for news@shop.example leaves in the inbox', () => {
     });
     await swipeCard('right');
     await pressButton('Open menu');
-    await press(screen.getByRole('radio', { name: 'BULK' }));
+    await pressElement(screen.getByRole('radio', { name: 'BULK' }));
 
     await swipeCard('up');
     await app.advanceBy(VERIFICATION_DURATION_MS);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { Fault } from '../../dev/fakeGoogle/FaultInjector';
-import { press, pressButton } from '../interactions';
+import { pressElement, pressButton } from '../interactions';
 import { renderApp } from '../renderApp';
 import { getTopCard, queryTopCard, swipeCard } from './gestures';
 
@@ -132,7 +132,7 @@ describe('with a filter that matches nothing', () => {
   const renderEmptyFilter = async () => {
     await renderApp({ messages: [SHOP_MAIL] });
     await pressButton('Open menu');
-    await press(screen.getByRole('radio', { name: 'Social' }));
+    await pressElement(screen.getByRole('radio', { name: 'Social' }));
   };
 
   test('the deck names the filter and is not inbox zero', async () => {
