@@ -1,7 +1,5 @@
 import type { Action } from '../types/action';
 
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
-
 /** Sums over all actions. An undo subtracts what its action added. */
 export const EMPTY_ACTION_TOTALS = {
   /** The displayed score: points of pending and done actions. */

@@ -1,5 +1,6 @@
+import { BYTES_PER_MB } from '../utils/formatNumber';
 import type { AccountTotals } from './accountTotals';
-import { BYTES_PER_MEGABYTE, type ActionTotals } from './actionTotals';
+import type { ActionTotals } from './actionTotals';
 import type { GameState } from './gameState';
 
 export type BadgeMetric =
@@ -30,7 +31,7 @@ export const calculateBadgeMetrics = (
     ...game.totals,
     ...game.streakTotals,
     ...game.maxima,
-    trashMegabytes: Math.floor(game.totals.trashBytes / BYTES_PER_MEGABYTE),
+    trashMegabytes: Math.floor(game.totals.trashBytes / BYTES_PER_MB),
     longestStreak: game.streak.longestStreak,
     shieldCount: game.streak.shields,
     connectedAccountCount: game.connectedAccountCount,

@@ -1,6 +1,6 @@
 const NUMBER_FORMAT = new Intl.NumberFormat('en', { maximumFractionDigits: 1 });
 const BYTES_PER_KB = 1024;
-const BYTES_PER_MB = 1024 * BYTES_PER_KB;
+export const BYTES_PER_MB = 1024 * BYTES_PER_KB;
 
 /** "2,140" */
 export const formatNumber = (value: number): string =>
