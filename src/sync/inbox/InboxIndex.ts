@@ -82,14 +82,17 @@ export class InboxIndex {
   /** Ranks each affected sender once, however many of its messages change. */
   updateMessages(
     messages: MessageRecord[],
-    getChanges: (message: MessageRecord) => Partial<MessageRecord>,
+    getChanges: (
+      message: MessageRecord,
+      index: number,
+    ) => Partial<MessageRecord>,
   ): void {
     const affectedSenders = new Set<SenderRecord | null>();
     const affectedMessages = [...messages];
-    for (const message of messages) {
+    for (const [index, message] of messages.entries()) {
       const previousSender = message.sender;
       this.unlinkMessage(message);
-      Object.assign(message, getChanges(message));
+      Object.assign(message, getChanges(message, index));
       affectedMessages.push(...getUngroupedMessages(message.sender));
       this.linkMessage(message);
       if (previousSender !== message.sender) {
@@ -113,25 +116,29 @@ export class InboxIndex {
     sender.messages.forEach(message => this.ranking.rankMessage(message));
   }
 
-  /** Records that a list, which started at `revision`, found an inbox message. */
-  recordReference(
-    { id, threadId }: MessageReference,
+  /** Records that a list, which started at `revision`, found inbox messages. */
+  recordReferences(
+    references: MessageReference[],
     revision: number,
-    changes: Partial<MessageRecord> = {},
-  ): MessageRecord {
-    const message = this.getOrCreateMessage(id);
-    // Mail that joins a conversation is seldom its sender's only message, so
-    // it is twice as likely to be sampled.
-    const isJoiningThread =
-      message.threadId === null && this.inboxCountByThreadId.has(threadId);
-    this.updateMessage(message, {
-      ...changes,
-      sampleRank: message.sampleRank / (isJoiningThread ? 2 : 1),
-      ...(revision > message.revision && { isInInbox: true, revision }),
-      threadId,
-      isKept: this.options.isKept(id),
+    getChanges?: (index: number) => Partial<MessageRecord>,
+  ): MessageRecord[] {
+    const messages = references.map(({ id }) => this.getOrCreateMessage(id));
+    this.updateMessages(messages, (message, index) => {
+      const threadId = references[index]?.threadId ?? null;
+      // Mail that joins a conversation is seldom its sender's only message, so
+      // it is twice as likely to be sampled.
+      const isJoiningThread =
+        message.threadId === null && this.inboxCountByThreadId.has(threadId);
+      return {
+        sampleRank: message.sampleRank / (isJoiningThread ? 2 : 1),
+        isInInbox: message.isInInbox || revision > message.revision,
+        revision: Math.max(revision, message.revision),
+        threadId,
+        isKept: this.options.isKept(message.id),
+        ...getChanges?.(index),
+      };
     });
-    return message;
+    return messages;
   }
 
   recordSummary(summary: MessageSummary): void {

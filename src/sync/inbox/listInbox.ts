@@ -86,11 +86,11 @@ export const listInbox = async (
   let unreviewedCount = 0;
 
   const recordPage = (references: MessageReference[]): void => {
-    for (const reference of references) {
-      const message = index.recordReference(reference, revision, {
-        isQueryMatch: true,
-        listIndex: listedMessages.size,
-      });
+    const messages = index.recordReferences(references, revision, offset => ({
+      isQueryMatch: true,
+      listIndex: listedMessages.size + offset,
+    }));
+    for (const message of messages) {
       listedMessages.add(message);
       unreviewedCount += Number(isUnreviewed(message));
     }

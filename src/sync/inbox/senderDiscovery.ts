@@ -47,13 +47,11 @@ const attributeResults = (
       }
     }
   }
-  results.forEach((message, searchIndex) => {
+  index.updateMessages(results, (message, searchIndex) => {
     const isOwnMessage = message.summary
       ? message.sender === sender
       : !(message.sender && similarSenders.has(message.sender));
-    if (isOwnMessage) {
-      index.updateMessage(message, { sender, searchIndex });
-    }
+    return isOwnMessage ? { sender, searchIndex } : {};
   });
   similarSenders.forEach(other => index.expireOutdatedCount(other));
 };
@@ -72,9 +70,7 @@ export const searchSender = async (
     mailApi,
     buildInboxRequest(query, sender.searchQuery),
   );
-  const results = references.map(reference =>
-    index.recordReference(reference, revision),
-  );
+  const results = index.recordReferences(references, revision);
   attributeResults(context, sender, results);
   return results;
 };
@@ -87,11 +83,10 @@ export const countSender = async (
   const { index } = context;
   const searchRevision = index.createRevision();
   const results = await searchSender(context, sender);
-  for (const message of results) {
-    if (!message.isQueryMatch) {
-      index.updateMessage(message, { isQueryMatch: true });
-    }
-  }
+  index.updateMessages(
+    results.filter(message => !message.isQueryMatch),
+    () => ({ isQueryMatch: true }),
+  );
   for (const message of sender.messages) {
     const isUnconfirmed =
       message.listIndex === null && message.revision < searchRevision;
