@@ -30,7 +30,7 @@ const removeAccount = async ({ email }) => {
   await pressButton('Remove account');
 };
 
-test('acceptance check 11: second account', async () => {
+test('acceptance check 11: Second account', async () => {
   const app = await renderApp({ accounts: [HOME, WORK] });
   await swipeCard('right');
   await addAccount(app, WORK);

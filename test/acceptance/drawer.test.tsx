@@ -11,7 +11,7 @@ const chooseInDrawer = async name => {
 
 const RECEIPT = { from: 'Bakery <till@bakery.example>', subject: 'Receipt' };
 
-test('acceptance check 7: mode fallback', async () => {
+test('acceptance check 7: Mode fallback', async () => {
   await renderApp({ messages: [buildShopMail(12)] });
   await chooseInDrawer('SOLO');
   expect(

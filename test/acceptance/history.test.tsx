@@ -25,7 +25,7 @@ const searchSender = async (app, text) => {
   );
 };
 
-test('acceptance check 2: swipe left', async () => {
+test('acceptance check 2: Swipe left', async () => {
   const app = await swipeAndOpenHistory([buildShopMail(1)], 'left');
   expect(Object.values(app.mailbox.getLabelsById())).toEqual([[]]);
   expect(screen.getByText('Archived 1 email')).toBeVisible();
@@ -33,7 +33,7 @@ test('acceptance check 2: swipe left', async () => {
   expect(screen.getByText('+2')).toBeVisible();
 });
 
-test('acceptance check 4: undo a delete', async () => {
+test('acceptance check 4: Undo a delete', async () => {
   const app = await swipeAndOpenHistory([buildShopMail(1)], 'up');
   expect(selectPoints(app.store.getState())).toBe(12);
   await pressButton('Undo Shop');
