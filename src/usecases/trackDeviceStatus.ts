@@ -1,7 +1,6 @@
 import { statusChanged } from '../store/slices/statusSlice';
 import type { RemoveListener } from '../types/services';
 import type { AppThunk } from './AppThunk';
-import { rescanInbox } from './rescanInbox';
 import { retryConnection } from './retryConnection';
 import { revokePendingGrants } from './revokePendingGrants';
 
@@ -18,9 +17,6 @@ export const trackDeviceStatus =
     });
     const removeAppStateListener = appState.addListener(isForeground => {
       dispatch(statusChanged({ isForeground }));
-      if (isForeground) {
-        dispatch(rescanInbox());
-      }
     });
     dispatch(statusChanged({ isForeground: appState.isForeground() }));
     return () => {

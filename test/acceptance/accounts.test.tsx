@@ -107,3 +107,11 @@ test('removing the last account returns to onboarding with the stats kept', asyn
   expect(screen.getByRole('button', { name: 'Next' })).toBeVisible();
   expect(selectPoints(app.store.getState())).toBe(120);
 });
+
+test('switching back to an account lists its inbox again', async () => {
+  const app = await renderApp({ accounts: [{ ...HOME, messages: [] }, WORK] });
+  await addAccount(app, WORK);
+  app.mailbox.deliverMail(buildShopMail(3));
+  await switchWithChip(HOME);
+  expect(getTopCard()).toHaveAccessibleName(/^Shop, 3 emails/);
+});
