@@ -1,6 +1,10 @@
 import type { AxiosAdapter } from 'axios';
 import { SERVER_PATHS } from '../config/endpoints';
-import { getFailureKind, type FailureKind } from '../types/failure';
+import {
+  getFailureKind,
+  isUnanswered,
+  type FailureKind,
+} from '../types/failure';
 import type { AuthApi } from './AuthApi';
 import { createHttpClient, parseResponse } from './httpClient';
 import {
@@ -12,8 +16,6 @@ const REFUSAL_KINDS_BY_STATUS: Record<number, FailureKind> = {
   401: 'unauthorized',
   403: 'scope_denied',
 };
-
-const RETRYABLE_KINDS: FailureKind[] = ['timeout', 'network'];
 
 export const createAuthClient = (
   serverUrl: string,
@@ -31,7 +33,7 @@ export const createAuthClient = (
     try {
       return (await client.post(path, body)).data;
     } catch (error) {
-      if (!RETRYABLE_KINDS.includes(getFailureKind(error))) {
+      if (!isUnanswered(getFailureKind(error))) {
         throw error;
       }
       return (await client.post(path, body)).data;

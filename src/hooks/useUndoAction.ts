@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import type { Action } from '../types/action';
 import { undoAction } from '../usecases/undoAction';
+import { formatActionSender } from '../utils/formatActionSender';
 import { useAppDispatch } from './useAppDispatch';
 
 /** Returns a function that queues an undo and announces it to the screen reader. */
@@ -12,7 +13,7 @@ export const useUndoAction = (): ((action: Action) => void) => {
     dispatch(undoAction(action.id));
     AccessibilityInfo.announceForAccessibility(
       t('notices.undoStarted', {
-        sender: action.senderName || t('common.unknownSender'),
+        sender: formatActionSender(action, t),
       }),
     );
   };

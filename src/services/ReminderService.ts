@@ -5,6 +5,7 @@ import notifee, {
 } from '@notifee/react-native';
 import type { NotificationSettings } from '@notifee/react-native';
 import type { Clock, Reminder, ReminderService } from '../types/services';
+import { Mutex } from '../utils/Mutex';
 
 const CHANNEL_ID = 'daily-reminder';
 
@@ -41,7 +42,7 @@ export const createReminderService = (clock: Clock): ReminderService => {
   // Notifee warns about every background event that has no handler.
   notifee.onBackgroundEvent(() => Promise.resolve());
 
-  let lastReplacement = Promise.resolve();
+  const mutex = new Mutex();
 
   return {
     requestPermission: async () =>
@@ -67,8 +68,7 @@ export const createReminderService = (clock: Clock): ReminderService => {
         }
       };
       // Overlapping replacements would leave both sets of triggers scheduled.
-      lastReplacement = lastReplacement.then(replaceTriggers, replaceTriggers);
-      return lastReplacement;
+      return mutex.runExclusive(replaceTriggers);
     },
   };
 };

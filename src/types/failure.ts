@@ -43,3 +43,6 @@ export const isRefusal = (error: unknown): boolean =>
   ['rate_limited', 'forbidden', 'invalid_request'].includes(
     getFailureKind(error),
   );
+
+export const isUnanswered = (kind: FailureKind): boolean =>
+  kind === 'network' || kind === 'timeout';

@@ -2,6 +2,7 @@ import type { AxiosAdapter, AxiosRequestConfig, AxiosResponse } from 'axios';
 import type { z } from 'zod';
 import { encodeOutgoingMail } from '../../mail/encodeOutgoingMail';
 import { getFailureKind } from '../../types/failure';
+import { catchNotFound } from '../catchNotFound';
 import {
   buildBearerHeaders,
   createHttpClient,
@@ -141,13 +142,7 @@ export const createGmailClient = (
 
     deleteFilter: async id => {
       const url = `${FILTERS_PATH}/${encodeURIComponent(id)}`;
-      try {
-        await sendRequest({ method: 'DELETE', url });
-      } catch (error) {
-        if (getFailureKind(error) !== 'not_found') {
-          throw error;
-        }
-      }
+      await catchNotFound(sendRequest({ method: 'DELETE', url }));
     },
 
     sendMessage: async mail => {

@@ -1,4 +1,4 @@
-import { getFailureKind, isRefusal } from '../../types/failure';
+import { getFailureKind, isRefusal, isUnanswered } from '../../types/failure';
 import type { Clock } from '../../types/services';
 import { sleep } from '../../utils/sleep';
 import type { MailApi } from '../MailApi';
@@ -83,7 +83,6 @@ export class MailGateway {
         const isRateLimited = failure === 'rate_limited';
         const canBackOff =
           isRateLimited || (failure === 'server_error' && kind !== 'create');
-        const hasNoResponse = failure === 'network' || failure === 'timeout';
         const backoffDelayMs = BACKOFF_DELAYS_MS[backoffCount];
 
         if (canBackOff && backoffDelayMs !== undefined) {
@@ -93,7 +92,7 @@ export class MailGateway {
           request.onQuotaWait?.(true);
           await sleep(clock, QUOTA_WINDOW_MS, request.signal);
           request.onQuotaWait?.(false);
-        } else if (hasNoResponse && canRetryConnection) {
+        } else if (isUnanswered(failure) && canRetryConnection) {
           canRetryConnection = false;
         } else {
           if (failure === 'unauthorized' || failure === 'scope_denied') {

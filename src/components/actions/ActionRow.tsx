@@ -6,6 +6,7 @@ import { selectActionProgress } from '../../store/selectors/actionSelectors';
 import { ACTION_STYLES, type IconName } from '../../theme/actionStyles';
 import { colors, spacing } from '../../theme/tokens';
 import type { Action } from '../../types/action';
+import { formatActionSender } from '../../utils/formatActionSender';
 import { formatTime } from '../../utils/formatDate';
 import { formatPoints } from '../../utils/formatNumber';
 import { BodyText } from '../ui/BodyText';
@@ -46,7 +47,7 @@ export const ActionRow = memo(({ action }: ActionRowProps): ReactElement => {
   const { headline, notes } = describeAction(action, progress, t);
   const { icon, color, borderColor } = getAppearance(action);
   const { state } = action;
-  const senderLabel = action.senderName || t('common.unknownSender');
+  const senderLabel = formatActionSender(action, t);
   const time = formatTime(action.createdAt);
   return (
     <SenderPanel

@@ -15,6 +15,7 @@ import { useUnexpiredAction } from '../../hooks/useUnexpiredAction';
 import { ACTION_STYLES } from '../../theme/actionStyles';
 import { colors, COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
 import type { Action } from '../../types/action';
+import { formatActionSender } from '../../utils/formatActionSender';
 import { BodyText } from '../ui/BodyText';
 import { Icon } from '../ui/Icon';
 import { Panel } from '../ui/Panel';
@@ -64,7 +65,7 @@ const UndoPanel = ({ action }: ActionProps): ReactElement => {
     action.scope === 'bulk'
       ? t('swipe.undo.bulkResult', { result: verb, count: action.messageCount })
       : verb;
-  const sender = action.senderName || t('common.unknownSender');
+  const sender = formatActionSender(action, t);
   useAnnouncement(
     t('swipe.undo.announcement', { result, sender, count: action.points }),
   );

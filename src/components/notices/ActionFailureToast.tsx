@@ -9,6 +9,7 @@ import { colors } from '../../theme/tokens';
 import type { Action } from '../../types/action';
 import { retryAction } from '../../usecases/retryAction';
 import { canRetry, canUndo } from '../../utils/actionState';
+import { formatActionSender } from '../../utils/formatActionSender';
 import type { ButtonAction } from '../ui/Button';
 import { Toast } from '../ui/Toast';
 
@@ -34,7 +35,7 @@ export const ActionFailureToast = ({
   useEffect(() => playHaptic('error'), [playHaptic]);
 
   const operation = action.isUndoRequested ? 'undo' : action.type;
-  const sender = action.senderName || t('common.unknownSender');
+  const sender = formatActionSender(action, t);
   const sentences: string[] = [
     t(`notices.actionFailed.${operation}`, { sender }),
   ];

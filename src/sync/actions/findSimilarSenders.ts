@@ -1,6 +1,7 @@
+import { catchNotFound } from '../../api/catchNotFound';
 import { buildSenderQuery } from '../../mail/senderQuery';
 import type { ActionContext } from './ActionContext';
-import { catchNotFound, listIds } from './mailboxLookups';
+import { listIds } from './mailboxLookups';
 
 /** Headers read outside the inbox, where a sender can have years of mail. */
 const ARCHIVE_SAMPLE_SIZE = 10;

@@ -1,7 +1,7 @@
+import { catchNotFound } from '../../api/catchNotFound';
 import type { LabelChange, MailApi } from '../../api/MailApi';
 import type { Action } from '../../types/action';
 import { splitIntoChunks } from '../../utils/splitIntoChunks';
-import { catchNotFound } from './mailboxLookups';
 
 const MAX_IDS_PER_BATCH = 1000;
 /** A single change costs 5 quota units and a batch costs 50. */

@@ -1,21 +1,10 @@
+import { catchNotFound } from '../../api/catchNotFound';
 import type { ListRequest, MailApi } from '../../api/MailApi';
 import { listAllMessages } from '../../api/quota/listAllMessages';
 import { PageReader } from '../../api/quota/PageReader';
 import { buildSenderQuery } from '../../mail/senderQuery';
 import type { Action } from '../../types/action';
-import { getFailureKind } from '../../types/failure';
 import type { ActionContext } from './ActionContext';
-
-/** Resolves to null if Gmail no longer has the message. */
-export const catchNotFound = <Result>(
-  request: Promise<Result>,
-): Promise<Result | null> =>
-  request.catch((error: unknown) => {
-    if (getFailureKind(error) === 'not_found') {
-      return null;
-    }
-    throw error;
-  });
 
 export const isInTrashOrSpam = (labelIds: string[]): boolean =>
   labelIds.includes('TRASH') || labelIds.includes('SPAM');

@@ -1,3 +1,4 @@
+import { catchNotFound } from '../../api/catchNotFound';
 import { isRefusal } from '../../types/failure';
 import { splitIntoChunks } from '../../utils/splitIntoChunks';
 import type { ActionContext } from './ActionContext';
@@ -6,7 +7,6 @@ import {
   requestMove,
   splitIntoRequests,
 } from './labelChanges';
-import { catchNotFound } from './mailboxLookups';
 import { refreshSnapshot } from './refreshSnapshot';
 import { skipMessages } from './skipMessages';
 import { updateAction, updateActionCounts } from './updateAction';

@@ -1,10 +1,10 @@
+import { catchNotFound } from '../../api/catchNotFound';
 import { verificationAdvanced } from '../../store/slices/activitySlice';
 import type { MessageSummary } from '../../types/mail';
 import type { ActionContext } from './ActionContext';
 import { isInterruption } from './failurePolicy';
 import {
   buildEligibleRequest,
-  catchNotFound,
   findListedIds,
   getSenderQuery,
   isInTrashOrSpam,

@@ -1,16 +1,14 @@
 import type { MailGateway } from '../../api/quota/MailGateway';
 import type { InboxQuery, ScanStatus } from '../../types/deck';
-import type { FailureKind } from '../../types/failure';
+import { isUnanswered, type FailureKind } from '../../types/failure';
 import type { CancelTimer, Clock } from '../../types/services';
+import { getResumeDelayMs } from '../getResumeDelayMs';
 import type { InboxIndex } from './InboxIndex';
 import { InboxTotal } from './InboxTotal';
 import { ScanRun } from './ScanRun';
 
-const FIRST_RETRY_DELAY_MS = 2000;
-const MAX_RETRY_DELAY_MS = 30_000;
-
 const isConnectionFailure = (failure: FailureKind): boolean =>
-  ['network', 'timeout', 'auth_unavailable'].includes(failure);
+  isUnanswered(failure) || failure === 'auth_unavailable';
 
 interface ScanControllerOptions {
   index: InboxIndex;
@@ -26,7 +24,7 @@ export class ScanController {
   run: ScanRun | null = null;
   /** Stays set during an automatic retry, until Gmail answers. */
   private failure: FailureKind | null = null;
-  private retryDelayMs = FIRST_RETRY_DELAY_MS;
+  private retryCount = 0;
   private cancelRetry?: CancelTimer;
 
   constructor(private readonly options: ScanControllerOptions) {
@@ -44,7 +42,7 @@ export class ScanController {
     this.run?.stop();
     this.run = null;
     this.failure = null;
-    this.retryDelayMs = FIRST_RETRY_DELAY_MS;
+    this.retryCount = 0;
   }
 
   /** An unreadable message is reported once the rest of the scan is done. */
@@ -101,8 +99,8 @@ export class ScanController {
   private scheduleRetry(query: InboxQuery): void {
     this.cancelRetry = this.options.clock.setTimer(
       () => this.startRun(query),
-      this.retryDelayMs,
+      getResumeDelayMs(this.retryCount),
     );
-    this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    this.retryCount += 1;
   }
 }

@@ -5,14 +5,12 @@ import {
   type UnsubscribeAttempt,
 } from '../../store/slices/unsubscribeSlice';
 import type { UnsubscribeResult } from '../../types/action';
-import { getFailureKind } from '../../types/failure';
+import { getFailureKind, isUnanswered } from '../../types/failure';
 import type { AppThunk } from '../AppThunk';
 import { recordUnsubscribeResult } from './recordUnsubscribeResult';
 
 const getFailureResult = (error: unknown): UnsubscribeResult =>
-  ['timeout', 'network'].includes(getFailureKind(error))
-    ? 'unanswered'
-    : 'failed';
+  isUnanswered(getFailureKind(error)) ? 'unanswered' : 'failed';
 
 /** Tries one method, once. A web page reports its result through the browser. */
 export const attemptUnsubscribe =
