@@ -1,6 +1,6 @@
 import { generateInbox, type InboxOptions } from './generateInbox';
 
-const generate = (options: Partial<InboxOptions> = {}) =>
+const generateTestInbox = (options: Partial<InboxOptions> = {}) =>
   generateInbox({
     seed: 1,
     nowMs: Date.UTC(2027, 0, 12),
@@ -11,17 +11,18 @@ const generate = (options: Partial<InboxOptions> = {}) =>
 
 const countBySender = (options?: Partial<InboxOptions>) => {
   const counts = new Map<string | undefined, number>();
-  for (const { from } of generate(options)) {
+  for (const { from } of generateTestInbox(options)) {
     const address = from?.split('<')[1];
     counts.set(address, (counts.get(address) ?? 0) + 1);
   }
   return Array.from(counts.values());
 };
 
-const getDates = (seed: number) => generate({ seed }).map(({ date }) => date);
+const getDates = (seed: number) =>
+  generateTestInbox({ seed }).map(({ date }) => date);
 
 it('generates exactly messageCount messages', () => {
-  expect(generate({ messageCount: 333 })).toHaveLength(333);
+  expect(generateTestInbox({ messageCount: 333 })).toHaveLength(333);
 });
 
 it('gives the sender of rank r max(1, round(c / r)) messages', () => {
@@ -52,6 +53,8 @@ it('varies an inbox with the seed', () => {
 });
 
 it('fills every placeholder', () => {
-  const texts = generate().map(({ subject, text }) => `${subject} ${text}`);
+  const texts = generateTestInbox().map(
+    ({ subject, text }) => `${subject} ${text}`,
+  );
   expect(texts.filter(text => /[{}]|undefined/.test(text))).toEqual([]);
 });

@@ -14,7 +14,7 @@ const openCard = async (messageCount: number) => {
       {
         from: 'Shop <news@shop.example>',
         count: messageCount,
-        subject: index => `Issue ${index + 1}`,
+        subject: index => `Edition ${index + 1}`,
         html: '<img src="https://shop.example/pixel.gif">',
       },
     ],
@@ -35,7 +35,7 @@ const dragCueBar = async ({ translationX = 0, translationY = 0 }) => {
 const toggleOnlyThisEmail = () =>
   pressElement(screen.getByRole('checkbox', { name: 'Only this email' }));
 
-const getSubject = () => screen.getByRole('header', { name: /^Issue/ });
+const getSubject = () => screen.getByRole('header', { name: /^Edition/ });
 
 const getDocument = () => screen.getByTestId('mail-body-view').props.html;
 
@@ -58,7 +58,7 @@ describe('one message', () => {
 
     await pressButton('Undo');
 
-    expect(getTopCard()).toHaveAccessibleName(/^Shop: Issue 1/);
+    expect(getTopCard()).toHaveAccessibleName(/^Shop: Edition 1/);
   });
 
   test('the buttons are disabled offline', async () => {
@@ -95,7 +95,7 @@ describe('a sender', () => {
   test('opens on the newest message', async () => {
     await openCard(12);
 
-    expect(getSubject()).toHaveTextContent('Issue 1');
+    expect(getSubject()).toHaveTextContent('Edition 1');
     expect(screen.getByText('1 of 12')).toBeOnTheScreen();
   });
 
@@ -106,7 +106,7 @@ describe('a sender', () => {
     await pressButton('Next email');
     await pressButton('Previous email');
 
-    expect(getSubject()).toHaveTextContent('Issue 2');
+    expect(getSubject()).toHaveTextContent('Edition 2');
   });
 
   test('Next is disabled on the oldest message', async () => {
@@ -125,7 +125,7 @@ describe('a sender', () => {
 
     await app.advanceBy(2000);
 
-    expect(getSubject()).toHaveTextContent('Issue 3');
+    expect(getSubject()).toHaveTextContent('Edition 3');
   });
 
   test('"Show" allows remote images', async () => {
@@ -173,7 +173,7 @@ describe('"Only this email"', () => {
   test('moves on to the next message', async () => {
     await deleteSecondMessage();
 
-    expect(getSubject()).toHaveTextContent('Issue 3');
+    expect(getSubject()).toHaveTextContent('Edition 3');
     expect(screen.getByText('2 of 11')).toBeOnTheScreen();
   });
 
@@ -182,7 +182,7 @@ describe('"Only this email"', () => {
 
     await pressButton('Undo');
 
-    expect(getSubject()).toHaveTextContent('Issue 2');
+    expect(getSubject()).toHaveTextContent('Edition 2');
   });
 
   test('a message kept this way survives "Delete all"', async () => {
